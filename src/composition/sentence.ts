@@ -1,0 +1,28 @@
+import type { Voice } from '../pinyin/word';
+
+export type SentenceTask = 'write' | 'listen';
+
+/** A word of a sentence, or a run of punctuation (which has no pinyin). */
+export interface Token {
+  hanzi: string;
+  traditional: string;
+  /** Numbered, one syllable a character, as the word is read here: "na3 r5". 一 and 不 have their spoken tones. */
+  pinyin: string;
+  /** Only where Taiwan reads it differently. */
+  taiwanPinyin?: string;
+  /** The glossary's sense, for a word that has one. */
+  senseId?: string;
+  meaning: string;
+}
+
+export type Wording = readonly Token[];
+
+export interface Sentence {
+  id: string;
+  english: string;
+  /** The model answer, then the other wordings that Write accepts. The audio says the first. */
+  wordings: readonly [Wording, ...Wording[]];
+  /** A path under assets/generated/. */
+  audioFile?: string;
+  voice?: Voice;
+}

@@ -1,0 +1,30 @@
+import { tabulatePieces } from './align';
+import { isSyllable } from './inventory';
+import { readLetters } from './letters';
+import type { Piece } from './piece';
+
+function unlikeliness(piece: Piece, startsAfterBreak: boolean): number {
+  if (!isSyllable(piece.letters)) return 4 + 4 * piece.letters.length + (piece.erhua ? 1 : 0);
+  if (piece.hasGap || piece.markCount > 1) return 30;
+  const lacksApostrophe = /^([aeo]|ng)/.test(piece.letters) && !startsAfterBreak;
+  const erhuaCost = piece.tone === undefined ? 3 : 1.6;
+  return 1 + (lacksApostrophe ? 0.5 : 0) + (piece.erhua ? erhuaCost : 0) + (piece.markMisplaced ? 2 : 0);
+}
+
+/** Cuts text into syllables with no word to go by, so that the preview and the tone row give nothing away. */
+export function splitSyllables(input: string): Piece[] {
+  const { letters } = readLetters(input);
+  const table = tabulatePieces(letters);
+  const best: { cost: number; pieces: Piece[] }[] = [];
+  best[letters.length] = { cost: 0, pieces: [] };
+  for (let at = letters.length - 1; at >= 0; at--) {
+    const before = letters[at - 1];
+    const startsAfterBreak = !before || before.gapAfter || before.digits !== '';
+    for (const { piece, length } of table[at]!) {
+      const rest = best[at + length]!;
+      const cost = unlikeliness(piece, startsAfterBreak) + rest.cost;
+      if (cost < (best[at]?.cost ?? Infinity)) best[at] = { cost, pieces: [piece, ...rest.pieces] };
+    }
+  }
+  return best[0]!.pieces;
+}

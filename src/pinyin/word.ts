@@ -1,0 +1,50 @@
+/** EVERYDAY is the stand-in course of a build that has no exam lists. */
+export type WordList = 'HSK' | 'TOCFL' | 'EVERYDAY';
+
+/** One native recording, native pieces joined by the build, or a computer voice. */
+export type Voice = 'whole' | 'joined' | 'synthetic';
+
+/** Another word that is written with the same simplified characters. */
+export interface Homograph {
+  traditional: string;
+  readings: string[];
+  meaning: string;
+}
+
+export interface Word {
+  /** The glossary's sense (好, 好2), after "tw:" for a TOCFL word. */
+  id: string;
+  hanzi: string;
+  traditional: string;
+  pinyinMarked: string;
+  /** "na3 r5", "lv4 se4". */
+  pinyinNumbered: string;
+  meaning: string;
+  list: WordList;
+  level: number;
+  /** A path under assets/generated/. */
+  audioFile: string;
+  voice: Voice;
+  example?: string;
+  exampleId?: string;
+  /** Every accepted reading besides pinyinNumbered. */
+  alsoAccepted?: string[];
+  /** Readings of the other region alone: accepted for a TOCFL word, and only explained for any other. */
+  otherRegion?: string[];
+  homographs?: Homograph[];
+}
+
+export function acceptedReadings(word: Word): string[] {
+  return [word.pinyinNumbered, ...(word.alsoAccepted ?? [])];
+}
+
+const TOCFL_PREFIX = 'tw:';
+
+/** HSK and the stand-in course share ids, so progress made on the stand-in carries over. */
+export function wordIdOf(senseId: string, list: WordList): string {
+  return list === 'TOCFL' ? TOCFL_PREFIX + senseId : senseId;
+}
+
+export function senseIdOf(wordId: string): string {
+  return wordId.replace(TOCFL_PREFIX, '');
+}
