@@ -1,6 +1,8 @@
-import type { Voice } from '../pinyin/word';
+import { inScript, type Script, type Voice } from '../pinyin/word';
 
 export type SentenceTask = 'write' | 'listen';
+
+export type Region = 'mainland' | 'taiwan';
 
 /** A word of a sentence, or a run of punctuation (which has no pinyin). */
 export interface Token {
@@ -13,6 +15,8 @@ export interface Token {
   /** The glossary's sense, for a word that has one. */
   senseId?: string;
   meaning: string;
+  /** A path under assets/generated/, for a word of a practice sentence that no card covers. */
+  audioFile?: string;
 }
 
 export type Wording = readonly Token[];
@@ -25,4 +29,8 @@ export interface Sentence {
   /** A path under assets/generated/. */
   audioFile?: string;
   voice?: Voice;
+}
+
+export function textOf(wording: Wording, script: Script): string {
+  return wording.map((token) => inScript(token, script)).join('');
 }

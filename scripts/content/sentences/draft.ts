@@ -1,0 +1,26 @@
+import type { Sentence, Token, Wording } from '../../../src/composition/sentence';
+
+/** A sentence during the build, before it has a clip. */
+export interface Draft extends Pick<Sentence, 'id' | 'english' | 'wordings'> {
+  /** The file of a source sentence's recording. */
+  recording?: string;
+  /** For the Taiwan form of a sentence, the sentence that it was made from. */
+  original?: Draft;
+}
+
+/** The model answer without its punctuation. */
+export function wordsOf({ wordings: [model] }: Draft): Token[] {
+  return model.filter(({ pinyin }) => pinyin);
+}
+
+export function lengthOf(wording: Wording): number {
+  return wording.reduce((sum, { hanzi, pinyin }) => sum + (pinyin ? hanzi.length : 0), 0);
+}
+
+/** A stable sort, lowest score first, that scores each item once. */
+export function sortBy<Item>(items: readonly Item[], score: (item: Item) => number): Item[] {
+  return items
+    .map((item) => ({ item, score: score(item) }))
+    .sort((a, b) => a.score - b.score)
+    .map(({ item }) => item);
+}

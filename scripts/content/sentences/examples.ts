@@ -1,0 +1,32 @@
+import { wordIdOf } from '../../../src/pinyin/word';
+import { lengthOf, wordsOf, type Draft } from './draft';
+import { difficulty, type Course } from './levels';
+import { foreignWords, type RegionalWords } from './regions';
+
+/** Below this a sentence shows too little of how the word is used. */
+const IDEAL_LENGTH = 6;
+const SOURCE_WEIGHT = 2;
+const ALTERED_FORM_WEIGHT = 30;
+
+/** The best example for each word of the course that has one, by word id. */
+export function chooseExamples(
+  course: Course,
+  drafts: readonly Draft[],
+  regional: RegionalWords,
+): Map<string, Draft> {
+  const best = new Map<string, { draft: Draft; score: number }>();
+  for (const draft of drafts) {
+    const words = wordsOf(draft).filter(({ senseId }) => course.levels.get(senseId ?? '') === course.level);
+    if (words.length === 0) continue;
+    const foreign = foreignWords(draft.wordings[0], course.region, regional);
+    const tooShort = Math.max(0, IDEAL_LENGTH - lengthOf(draft.wordings[0]));
+    const base = difficulty(draft, course) + 2 * tooShort + (draft.recording ? SOURCE_WEIGHT : 0);
+    for (const { senseId = '', hanzi } of words) {
+      // A list may hold the other region's word (TOCFL has 哪儿), and only that word's example may use it.
+      if (foreign.some((word) => word.senseId !== senseId)) continue;
+      const score = base + (hanzi === senseId.replace(/\d/, '') ? 0 : ALTERED_FORM_WEIGHT);
+      if (score < (best.get(senseId)?.score ?? Infinity)) best.set(senseId, { draft, score });
+    }
+  }
+  return new Map([...best].map(([senseId, { draft }]) => [wordIdOf(senseId, course.list), draft]));
+}

@@ -1,0 +1,70 @@
+import type { Token, Wording } from '../../../src/composition/sentence';
+import type { StoredSentence, StoredSentences, StoredToken } from '../../../src/data/sentences';
+import type { Clip } from '../audio/requests';
+import { groupBy } from '../table';
+import { sortBy, type Draft } from './draft';
+
+/** Token n is written as the character with code n + FIRST_CODE; the space before it separates wordings. */
+const FIRST_CODE = 0x21;
+
+interface Contents extends Pick<StoredSentences, 'courses' | 'pools'> {
+  drafts: readonly Draft[];
+  /** The ids of the sentences that keep their other wordings. */
+  written: ReadonlySet<string>;
+  clipOf: (draft: Draft) => Clip | undefined;
+  audioFileOf: (token: Token) => string | undefined;
+}
+
+function keyOf({ hanzi, pinyin, taiwanPinyin, senseId, meaning }: Token): string {
+  return `${hanzi} ${pinyin} ${taiwanPinyin} ${senseId ?? meaning}`;
+}
+
+export function serialise({
+  drafts,
+  written,
+  courses,
+  pools,
+  clipOf,
+  audioFileOf,
+}: Contents): StoredSentences {
+  const storedWordings = ({ id, original, wordings }: Draft): readonly Wording[] =>
+    written.has(id) && !original ? wordings : [wordings[0]];
+  // The commonest tokens get the lowest codes, which take the fewest bytes.
+  const uses = sortBy(
+    [...groupBy(drafts.flatMap(storedWordings).flat(), keyOf)],
+    ([, { length }]) => -length,
+  );
+  const codes = new Map(uses.map(([key], index) => [key, String.fromCharCode(FIRST_CODE + index)]));
+
+  const storeToken = (token: Token): StoredToken =>
+    [
+      token.hanzi,
+      token.traditional === token.hanzi ? '' : token.traditional,
+      token.pinyin,
+      token.meaning,
+      token.senseId,
+      token.taiwanPinyin,
+      audioFileOf(token),
+    ]
+      .join('\t')
+      .trimEnd();
+
+  const storeSentence = (draft: Draft): StoredSentence => {
+    const clip = clipOf(draft);
+    const wordings = storedWordings(draft).map((wording) =>
+      wording.map((token) => codes.get(keyOf(token))).join(''),
+    );
+    const sharesWith = written.has(draft.id) ? draft.original?.id : undefined;
+    return [wordings.join(' '), draft.english, clip?.audioFile, clip?.voice, sharesWith]
+      .join('\t')
+      .replace(/\t+$/, '');
+  };
+
+  return {
+    firstCode: FIRST_CODE,
+    tokens: uses.map(([, [token]]) => storeToken(token)),
+    sentences: Object.fromEntries(drafts.map((draft) => [draft.id, storeSentence(draft)])),
+    courses,
+    pools,
+  };
+}

@@ -1,0 +1,76 @@
+import generated from '../../assets/generated/sentences.json';
+import type { Region, Sentence, SentenceTask, Token, Wording } from '../composition/sentence';
+import type { Voice } from '../pinyin/word';
+import type { CourseId } from '../session/course';
+
+/** Between tabs: hanzi, traditional (if it differs), pinyin, meaning, sense id, Taiwan pinyin, audio file. */
+export type StoredToken = string;
+/** Between tabs: wordings, English, audio file, voice, and the id of a sentence whose wordings are accepted too. */
+export type StoredSentence = string;
+
+/** A wording is a string with one character for each token; spaces separate wordings. */
+export interface StoredSentences {
+  /** The character code of the first token. */
+  firstCode: number;
+  tokens: StoredToken[];
+  sentences: Record<string, StoredSentence>;
+  courses: Record<CourseId, Record<SentenceTask, string[]>>;
+  pools: Record<Region, Record<SentenceTask, string[]>>;
+}
+
+const stored = generated as StoredSentences;
+const tokens = new Map<string, Token>();
+const sentences = new Map<string, Sentence>();
+
+function tokenOf(code: string): Token {
+  const known = tokens.get(code);
+  if (known) return known;
+  const fields = stored.tokens[code.charCodeAt(0) - stored.firstCode]?.split('\t') ?? [];
+  const [hanzi = '', traditional, pinyin = '', meaning = '', senseId, taiwanPinyin, audioFile] = fields;
+  const token: Token = { hanzi, traditional: traditional || hanzi, pinyin, meaning };
+  if (senseId) token.senseId = senseId;
+  if (taiwanPinyin) token.taiwanPinyin = taiwanPinyin;
+  if (audioFile) token.audioFile = audioFile;
+  tokens.set(code, token);
+  return token;
+}
+
+function textOf(wording: Wording): string {
+  return wording.map(({ hanzi }) => hanzi).join('');
+}
+
+function decode(id: string, record: StoredSentence): Sentence {
+  const [codes = '', english = '', audioFile, voice, sharesWith] = record.split('\t');
+  const [model = [], ...others] = codes.split(' ').map((wording) => wording.split('').map(tokenOf));
+  const shared = (sharesWith && sentenceById(sharesWith)?.wordings) || [];
+  const modelText = textOf(model);
+  return {
+    id,
+    english,
+    wordings: [model, ...others, ...shared.filter((wording) => textOf(wording) !== modelText)],
+    ...(audioFile ? { audioFile, voice: voice as Voice } : {}),
+  };
+}
+
+export function sentenceById(id: string): Sentence | undefined {
+  const record = stored.sentences[id];
+  if (typeof record === 'string' && !sentences.has(id)) sentences.set(id, decode(id, record));
+  return sentences.get(id);
+}
+
+/** Easy and short sentences first. */
+export function courseSentenceIds(course: CourseId, task: SentenceTask): readonly string[] {
+  return stored.courses[course]?.[task] ?? [];
+}
+
+/** The sentences whose model answer has any of these senses, shortest first. */
+export function sentenceIdsWith(senseIds: ReadonlySet<string>, task: SentenceTask, region: Region): string[] {
+  return stored.pools[region][task].filter((id) => {
+    const record = stored.sentences[id] ?? '';
+    // The model answer ends at the first space or tab, and both come before every token's code.
+    for (let index = 0; record.charCodeAt(index) >= stored.firstCode; index++) {
+      if (senseIds.has(tokenOf(record.charAt(index)).senseId ?? '')) return true;
+    }
+    return false;
+  });
+}
