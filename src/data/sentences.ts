@@ -8,7 +8,10 @@ export type StoredToken = string;
 /** Between tabs: wordings, English, audio file, voice, and the id of a sentence whose wordings are accepted too. */
 export type StoredSentence = string;
 
-/** A wording is a string with one character for each token; spaces separate wordings. */
+/**
+ * A wording is a string with one character for each token, and spaces separate wordings. Each wording after the
+ * first opens with two counts, coded like tokens: how much of the start and the end of the previous one it repeats.
+ */
 export interface StoredSentences {
   /** The character code of the first token. */
   firstCode: number;
@@ -39,9 +42,21 @@ function textOf(wording: Wording): string {
   return wording.map(({ hanzi }) => hanzi).join('');
 }
 
+function expandWordings(field: string): string[] {
+  const [model = '', ...abbreviated] = field.split(' ');
+  const wordings = [model];
+  let previous = model;
+  for (const short of abbreviated) {
+    const [head, tail] = [short.charCodeAt(0) - stored.firstCode, short.charCodeAt(1) - stored.firstCode];
+    previous = previous.slice(0, head) + short.slice(2) + previous.slice(previous.length - tail);
+    wordings.push(previous);
+  }
+  return wordings;
+}
+
 function decode(id: string, record: StoredSentence): Sentence {
   const [codes = '', english = '', audioFile, voice, sharesWith] = record.split('\t');
-  const [model = [], ...others] = codes.split(' ').map((wording) => wording.split('').map(tokenOf));
+  const [model = [], ...others] = expandWordings(codes).map((wording) => wording.split('').map(tokenOf));
   const shared = (sharesWith && sentenceById(sharesWith)?.wordings) || [];
   const modelText = textOf(model);
   return {

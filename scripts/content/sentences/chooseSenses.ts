@@ -12,13 +12,13 @@ const startsClause = ({ previous }: Context): boolean => !previous?.sense;
 const endsClause = ({ restOfClause }: Context): boolean => restOfClause.length === 0;
 const followsVerb = ({ previous }: Context): boolean => isMainly(previous, 'v');
 
-// These take 得 as "must": 我想得走了 is rare, but 可能得走了 is not.
+// These can be verbs, but 得 after them is "must": 可能得走了.
 const NEVER_COMPLEMENTED = /(?:可能|也许|恐怕|应该|还是|就是|可是|但是|是|总|非|都|还|就|也|必须)$/;
 const PLACE_ENDING = /^(?:[上下里外中边面前后旁内]|.[边面]|哪.?|这.?|那.?|家|一起)$/;
 
 function chooseDe(context: Context): string | false {
   const { previous, before, after } = context;
-  if (/^(?:了|过|第|[一二两三四五六七八九十]+分(?!钟)|奖|冠军|满分|高分)/.test(after)) return '得2';
+  if (/^[一二两三四五六七八九十]+分[。，]/.test(after)) return '得2';
   return (!canBe(previous, 'v', 'adj') || NEVER_COMPLEMENTED.test(before)) && '得3';
 }
 
@@ -27,6 +27,9 @@ function chooseZai(context: Context): string | false {
   const { next, previous, restOfClause, after } = context;
   if (followsVerb(context) && previous?.hanzi.length === 1 && previous.hanzi !== '是') return false;
   const [, second, third] = restOfClause;
+  const isPlainVerb = next?.hanzi.length === 1 && next.sense?.pos.join() === 'v';
+  if ((isPlainVerb && second?.hanzi !== '的') || second?.hanzi === '地' || /^[和跟].+[说聊谈打]/.test(after))
+    return '在2';
   if (PLACE_ENDING.test(second?.hanzi ?? '') && !isMainly(next, 'prep')) return false;
   if (/^[上下](?:[个一午周]|星期)/.test(after) || second?.hanzi === '的' || third?.hanzi === '时')
     return false;
@@ -48,7 +51,7 @@ function chooseDirection(verb: string): Rule {
       return (!/[路街山地桌板]$/.test(before) || isMainly(previous, 'v')) && verb;
     }
     if (/[在从到].{1,8}$/.test(before) && canBe(previous, 'n')) return false;
-    return !isMainly(previous, 'n') && verb;
+    return (followsVerb(context) || !canBe(previous, 'n')) && verb;
   };
 }
 
@@ -106,18 +109,12 @@ const RULES: Record<string, Rule> = {
     /^(?:[了过的菜餐]|什么|一[个份杯碗下]|[两几]|外卖|这)/.test(context.after) &&
     '点2',
   面: ({ before }) => /(?:[吃碗煮肉汤炒]|[吃煮点][了的过]|碗.{1,3})$/.test(before) && '面2',
-  本: (context) =>
-    !isCounted(context) &&
-    !followsVerb(context) &&
-    !/^.{0,3}(?:书|词典|小说|杂志)/.test(context.after) &&
-    '本2',
   站: (context) =>
     !isCounted(context) &&
     (/^(?:[在着起了住到得好稳]|一会|不[住稳起]|这|那)/.test(context.after) ||
       !isMainly(context.previous, 'n', 'v')) &&
     !/(?:地铁|火车|捷运|公交|公交车|公车|汽车|高铁|巴士|一|个|到)$/.test(context.before) &&
     '站2',
-  杯: (context) => !isCounted(context) && !followsVerb(context) && !isMainly(context.next, 'n') && '杯2',
   省: (context) => /^(?:[钱电水力油了下点着]|时|不少|很多|一[点些])/.test(context.after) && '省2',
   可能: ({ before, next }) => /(?:[的种个]|没有?|有)$/.test(before) && !next?.sense && '可能2',
   啊: (context) => startsClause(context) && '啊2',

@@ -4,6 +4,8 @@ import type { Sentence, Token, Wording } from '../../../src/composition/sentence
 export interface Draft extends Pick<Sentence, 'id' | 'english' | 'wordings'> {
   /** The file of a source sentence's recording. */
   recording?: string;
+  /** The senses that an example was written for. */
+  illustrates?: readonly string[];
   /** For the Taiwan form of a sentence, the sentence that it was made from. */
   original?: Draft;
 }

@@ -6,7 +6,9 @@ import { foreignWords, type RegionalWords } from './regions';
 /** Below this a sentence shows too little of how the word is used. */
 const IDEAL_LENGTH = 6;
 const SOURCE_WEIGHT = 2;
+/** For a word that is split (帮个忙) or gains or loses 儿. */
 const ALTERED_FORM_WEIGHT = 30;
+const WRITTEN_FOR_WORD_WEIGHT = 100;
 
 /** The best example for each word of the course that has one, by word id. */
 export function chooseExamples(
@@ -24,7 +26,8 @@ export function chooseExamples(
     for (const { senseId = '', hanzi } of words) {
       // A list may hold the other region's word (TOCFL has 哪儿), and only that word's example may use it.
       if (foreign.some((word) => word.senseId !== senseId)) continue;
-      const score = base + (hanzi === senseId.replace(/\d/, '') ? 0 : ALTERED_FORM_WEIGHT);
+      const alteration = hanzi === senseId.replace(/\d/, '') ? 0 : ALTERED_FORM_WEIGHT;
+      const score = base + alteration - (draft.illustrates?.includes(senseId) ? WRITTEN_FOR_WORD_WEIGHT : 0);
       if (score < (best.get(senseId)?.score ?? Infinity)) best.set(senseId, { draft, score });
     }
   }

@@ -11,7 +11,7 @@ import type { Lexicon } from './lexicon';
 import { expandPattern } from './pattern';
 
 const text = v.pipe(v.string(), v.nonEmpty());
-const rowSchema = v.object({ english: text, chinese: text });
+const rowSchema = v.object({ english: text, chinese: text, words: v.optional(text) });
 
 /** An id comes from the English, so it outlives edits to the Chinese and to other lines. */
 function readDrafts(files: readonly string[], prefix: string, lexicon: Lexicon): Draft[] {
@@ -19,10 +19,14 @@ function readDrafts(files: readonly string[], prefix: string, lexicon: Lexicon):
   const idOf = (english: string): string =>
     prefix + createHash('sha1').update(english).digest('hex').slice(0, 8);
   return [...groupBy(rows, ({ english }) => idOf(english))].map(
-    ([id, [{ english, chinese, place }, twin]]) => {
+    ([id, [{ english, chinese, words, place }, twin]]) => {
       if (twin) throw new ContentError(`${twin.place}: the English repeats that of ${place}`);
       const wordings = expandPattern(chinese, place).map((wording) => annotate(wording, place, lexicon));
-      return { id, english, wordings: wordings as [Wording, ...Wording[]] };
+      const illustrates = words?.split(' ');
+      const absent = illustrates?.find((word) => !wordings[0]?.some(({ senseId }) => senseId === word));
+      if (absent)
+        throw new ContentError(`${place}: the build does not find the sense ${absent} in ${chinese}`);
+      return { id, english, wordings: wordings as [Wording, ...Wording[]], illustrates };
     },
   );
 }

@@ -12,9 +12,7 @@ import type { Lexicon } from './lexicon';
 export type RegionalWords = ReadonlyMap<string, Region>;
 
 /** HSK lists these as words, where TOCFL lists only their parts. */
-const COMPOUNDS_SPLIT_FOR_TAIWAN = new Set(
-  '这个 那个 哪个 这些 那些 哪些 这边 那边 你好 不要 不太 有的 红茶 绿茶 每天 做饭 上车 下车 回家'.split(' '),
-);
+const COMPOUNDS_SPLIT_FOR_TAIWAN = new Set('这个 那个 哪个 哪些 这边 那边 你好 不要 绿茶 做饭'.split(' '));
 
 const rowSchema = v.object({
   word: matching(/^\p{Script=Han}+$/u),
@@ -28,11 +26,14 @@ export function readRegionalWords(): RegionalWords {
 
 /** The words of a wording that this region does not say. Erhua counts as the mainland's. */
 export function foreignWords(wording: Wording, region: Region, regional: RegionalWords): Token[] {
-  return wording.filter(({ hanzi, pinyin }, index) => {
-    const home = pinyin.endsWith(' r5')
-      ? 'mainland'
-      : (regional.get(hanzi) ?? regional.get(hanzi + (wording[index + 1]?.hanzi ?? '')));
-    return home !== undefined && home !== region;
+  return wording.filter(({ hanzi, pinyin, senseId }, index) => {
+    // The sense id catches a split verb (打个车), and the pair a word that is two tokens (服务员).
+    const forms = [hanzi, senseId ?? hanzi, hanzi + (wording[index + 1]?.hanzi ?? '')];
+    const homes = [
+      ...forms.map((form) => regional.get(form)),
+      pinyin.endsWith(' r5') ? 'mainland' : undefined,
+    ];
+    return homes.some((home) => home !== undefined && home !== region);
   });
 }
 

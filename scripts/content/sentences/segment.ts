@@ -15,12 +15,16 @@ interface Step {
   cost: number;
 }
 
+interface Vocabulary {
+  lexicon: Lexicon;
+  unjoined: ReadonlySet<string>;
+}
+
 export const PUNCTUATION = /^[，。？！、：；“”‘’《》（）…—]+/u;
 const LONGEST_WORD = 6;
 
 // The cheapest split wins, so it has the fewest words; the small differences settle ties.
 const COSTS = {
-  correction: 70,
   freeCharacter: 90,
   word: 100,
   erhuaVariant: 105,
@@ -32,7 +36,7 @@ const FREE_CHARACTERS = new Set(
   '的了是在有不没很都也就还要会能想去来我你他她它这那个一和把被给对太好吗呢吧着过得到上里说看',
 );
 /** Without their 儿 these are other words: 一块钱, 那会很贵. */
-const NEEDS_ERHUA = new Set(['一块', '那会', '这会', '有空']);
+const NEEDS_ERHUA = new Set(['一块', '那会', '这会']);
 
 function wordStep(hanzi: string, lexicon: Lexicon): Step | undefined {
   const [sense] = lexicon.byHanzi.get(hanzi) ?? [];
@@ -47,21 +51,11 @@ function wordStep(hanzi: string, lexicon: Lexicon): Step | undefined {
   return { pieces: [{ hanzi, sense: variant }], cost: COSTS.erhuaVariant };
 }
 
-function stepsAt(text: string, start: number, lexicon: Lexicon, unjoined: ReadonlySet<string>): Step[] {
+function wordSteps(text: string, start: number, { lexicon, unjoined }: Vocabulary): Step[] {
   const [punctuation] = PUNCTUATION.exec(text.slice(start)) ?? [];
   if (punctuation) return [{ pieces: [{ hanzi: punctuation }], cost: 0 }];
 
   const steps: Step[] = [{ pieces: [{ hanzi: text.charAt(start) }], cost: COSTS.unknown }];
-  for (const { hanzi, preceded, senses, followed } of lexicon.corrections.get(text.charAt(start)) ?? []) {
-    if (
-      text.startsWith(hanzi, start) &&
-      preceded.test(text.slice(0, start)) &&
-      followed.test(text.slice(start + hanzi.length))
-    ) {
-      const pieces = senses.map((sense) => ({ hanzi: sense.hanzi, sense, isSettled: true }));
-      steps.push({ pieces, cost: COSTS.correction });
-    }
-  }
   for (let end = start + 1; end <= Math.min(text.length, start + LONGEST_WORD); end++) {
     const hanzi = text.slice(start, end);
     const step = unjoined.has(hanzi) ? undefined : wordStep(hanzi, lexicon);
@@ -70,17 +64,41 @@ function stepsAt(text: string, start: number, lexicon: Lexicon, unjoined: Readon
   return steps;
 }
 
-/** Splits a text into words, each with its first sense. The words in `unjoined` are left as their parts. */
-export function segment(text: string, lexicon: Lexicon, unjoined: ReadonlySet<string>): Piece[] {
+function cheapestSplit(text: string, stepsAt: (start: number) => Step[]): Step {
+  const nothing: Step = { pieces: [], cost: 0 };
   const bestFrom: Step[] = [];
-  bestFrom[text.length] = { pieces: [], cost: 0 };
   for (let start = text.length - 1; start >= 0; start--) {
-    for (const { pieces, cost } of stepsAt(text, start, lexicon, unjoined)) {
-      const rest = bestFrom[pieces.reduce((end, { hanzi }) => end + hanzi.length, start)];
-      if (rest && cost + rest.cost < (bestFrom[start]?.cost ?? Infinity)) {
+    for (const { pieces, cost } of stepsAt(start)) {
+      const rest = bestFrom[pieces.reduce((end, { hanzi }) => end + hanzi.length, start)] ?? nothing;
+      if (cost + rest.cost < (bestFrom[start]?.cost ?? Infinity)) {
         bestFrom[start] = { pieces: [...pieces, ...rest.pieces], cost: cost + rest.cost };
       }
     }
   }
-  return bestFrom[0]?.pieces ?? [];
+  return bestFrom[0] ?? nothing;
+}
+
+/** A correction only just beats the usual split of its text, so it never cuts into a neighbour: 得|了 leaves 取得|了 alone. */
+function correctionSteps(text: string, start: number, vocabulary: Vocabulary): Step[] {
+  return (vocabulary.lexicon.corrections.get(text.charAt(start)) ?? [])
+    .filter(
+      ({ hanzi, preceded, senses, followed }) =>
+        text.startsWith(hanzi, start) &&
+        !senses.some((sense) => vocabulary.unjoined.has(sense.hanzi)) &&
+        preceded.test(text.slice(0, start)) &&
+        followed.test(text.slice(start + hanzi.length)),
+    )
+    .map(({ hanzi, senses }) => ({
+      pieces: senses.map((sense) => ({ hanzi: sense.hanzi, sense, isSettled: true })),
+      cost: cheapestSplit(hanzi, (from) => wordSteps(hanzi, from, vocabulary)).cost - 1,
+    }));
+}
+
+/** Splits a text into words, each with its first sense. The words in `unjoined` are left as their parts. */
+export function segment(text: string, lexicon: Lexicon, unjoined: ReadonlySet<string>): Piece[] {
+  const vocabulary = { lexicon, unjoined };
+  return cheapestSplit(text, (start) => [
+    ...correctionSteps(text, start, vocabulary),
+    ...wordSteps(text, start, vocabulary),
+  ]).pieces;
 }

@@ -19,6 +19,15 @@ function keyOf({ hanzi, pinyin, taiwanPinyin, senseId, meaning }: Token): string
   return `${hanzi} ${pinyin} ${taiwanPinyin} ${senseId ?? meaning}`;
 }
 
+/** A wording mostly repeats the one before it, so it keeps only the lengths of their common ends and its own middle. */
+function abbreviate(codes: string, previous: string): string {
+  const shortest = Math.min(codes.length, previous.length);
+  let [head, tail] = [0, 0];
+  while (head < shortest && codes[head] === previous[head]) head++;
+  while (head + tail < shortest && codes.at(-1 - tail) === previous.at(-1 - tail)) tail++;
+  return String.fromCharCode(FIRST_CODE + head, FIRST_CODE + tail) + codes.slice(head, codes.length - tail);
+}
+
 export function serialise({
   drafts,
   written,
@@ -54,8 +63,11 @@ export function serialise({
     const wordings = storedWordings(draft).map((wording) =>
       wording.map((token) => codes.get(keyOf(token))).join(''),
     );
+    const short = wordings.map((each, index) =>
+      index === 0 ? each : abbreviate(each, wordings[index - 1] ?? ''),
+    );
     const sharesWith = written.has(draft.id) ? draft.original?.id : undefined;
-    return [wordings.join(' '), draft.english, clip?.audioFile, clip?.voice, sharesWith]
+    return [short.join(' '), draft.english, clip?.audioFile, clip?.voice, sharesWith]
       .join('\t')
       .replace(/\t+$/, '');
   };

@@ -2,9 +2,8 @@ import { withYiBuChanges } from '../../../src/pinyin/toneChange';
 import { canBe, contextAt, isMainly, NUMERALS, type Context } from './context';
 import type { Piece } from './segment';
 
-const ORDINAL_BEFORE = new RegExp(
-  `(?:[第初零十〇点]|星期|礼拜|[^一这那上下每]周|^周|分之|[${NUMERALS}][百千万])$`,
-);
+const ORDINAL_BEFORE = new RegExp(`(?:[第初零十〇点]|分之|[${NUMERALS}][百千万])$`);
+const WEEKDAY = /(?:星期|礼拜|周)一(?![次两共般天回])/;
 const ORDINAL_AFTER = /^(?:[零〇一二三四五六七八九十月号楼]|年级|等奖|加|比[零一二三四五]|[日班](?![三车]))/;
 const POTENTIAL_RESULT =
   /^(?:懂|到|见|清|清楚|完|动|下|起|着|住|了|开|掉|惯|出|出来|出去|起来|过来|下去|进去|上|及|透)$/;
@@ -21,6 +20,7 @@ function toneOfYi({ before, after, previous, next }: Context, nextTone: string):
   const isDecimalOrTime =
     !before.endsWith('点') || (new RegExp(`[${NUMERALS}]点$`).test(before) && !after.startsWith('刻'));
   if ((ORDINAL_BEFORE.test(before) && isDecimalOrTime) || ORDINAL_AFTER.test(after)) return '1';
+  if (WEEKDAY.test(`${before.slice(-2)}一${after.charAt(0)}`)) return '1';
   if (/月$/.test(before) && /^[日号]/.test(after)) return '1';
   if (previous?.hanzi === next?.hanzi && isMainly(previous, 'v') && !before.endsWith(`一${previous?.hanzi}`))
     return '5';
