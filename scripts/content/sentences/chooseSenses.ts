@@ -13,7 +13,7 @@ const endsClause = ({ restOfClause }: Context): boolean => restOfClause.length =
 const followsVerb = ({ previous }: Context): boolean => isMainly(previous, 'v');
 
 // These can be verbs, but 得 after them is "must": 可能得走了.
-const NEVER_COMPLEMENTED = /(?:可能|也许|恐怕|应该|还是|就是|可是|但是|是|总|非|都|还|就|也|必须)$/;
+const NEVER_COMPLEMENTED = /(?:可能|一定|也许|恐怕|应该|还是|就是|可是|但是|是|总|非|都|还|就|也|必须)$/;
 const PLACE_ENDING = /^(?:[上下里外中边面前后旁内]|.[边面]|哪.?|这.?|那.?|家|一起)$/;
 
 function chooseDe(context: Context): string | false {
