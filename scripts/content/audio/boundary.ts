@@ -37,8 +37,7 @@ export function secondSyllable(samples: Samples): Samples {
 }
 
 /** The sample at which the vowel of a one-syllable recording opens. */
-export function vowelStart(samples: Samples): number {
-  const track = trackPitch(samples);
+export function vowelStart(samples: Samples, track = trackPitch(samples)): number {
   const levels = frameLevels(filter(samples, 'high', VOWEL_HERTZ)).map((level, frame) =>
     track[frame] ? level : -Infinity,
   );

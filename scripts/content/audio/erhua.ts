@@ -3,7 +3,7 @@ import { loudnessOf } from './level';
 import { correlation } from './pitch';
 import { reshape, toGrains } from './reshape';
 import { amplify, concatenate, fade, RATE, toSamples, type Samples } from './signal';
-import { MIDDLE_HERTZ } from './tones';
+import { MIDDLE_HERTZ } from './contours';
 
 const BLEND = toSamples(0.07);
 /** The share of the r-coloured recording's vowel that is dropped: it has not begun to curl yet. */

@@ -1,4 +1,4 @@
-import { filter, FRAME, frameLevels, RATE, type Samples } from './signal';
+import { filter, FRAME, frameLevels, quantile, RATE, type Samples } from './signal';
 
 /** The pitch of each frame in hertz, and 0 where there is no voice. */
 export type PitchTrack = number[];
@@ -8,6 +8,12 @@ const LOW_RATE = RATE / DECIMATION;
 const WINDOW = Math.round(0.02 * LOW_RATE);
 const CANDIDATES_A_FRAME = 5;
 const QUIETEST_VOICE = 34;
+const SHORTEST_RUN_FRAMES = 4;
+/** Further than this from the median, a pitch is creak or an octave error. */
+const WIDEST_SEMITONES = 9.5;
+const OCTAVE_ERROR_SEMITONES = 8;
+/** Across a short gap inside a syllable the voice moves no further than this. */
+const LEAP = { semitones: 3.5, perFrame: 0.25 };
 
 // The costs of a path through the candidates, after Boersma's autocorrelation method.
 const VOICING_THRESHOLD = 0.55;
@@ -114,4 +120,32 @@ export function toSemitones(hertz: number, reference: number): number {
 
 export function toHertz(semitones: number, reference: number): number {
   return reference * 2 ** (semitones / 12);
+}
+
+function lastingRuns(track: PitchTrack): number[][] {
+  const median = quantile(track.filter(Boolean), 0.5);
+  const runs: number[][] = [[]];
+  track.forEach((hertz, frame) => {
+    const isStray = !hertz || Math.abs(toSemitones(hertz, median)) > WIDEST_SEMITONES;
+    if (isStray || Math.abs(toSemitones(hertz, track[frame - 1] || hertz)) > OCTAVE_ERROR_SEMITONES)
+      runs.push([]);
+    if (!isStray) runs.at(-1)!.push(frame);
+  });
+  return runs.filter(({ length }) => length >= SHORTEST_RUN_FRAMES);
+}
+
+/** The voiced frames of one syllable: its longest run, and the runs that carry on from it without a leap. */
+export function steadyFrames(track: PitchTrack): number[] {
+  const runs = lastingRuns(track);
+  const continues = (from: number, to: number): boolean =>
+    Math.abs(toSemitones(track[to]!, track[from]!)) <= LEAP.semitones + LEAP.perFrame * (to - from);
+  const longest = runs.reduce((best, run) => (run.length > best.length ? run : best), []);
+  const frames = [...longest];
+  for (const run of runs.slice(runs.indexOf(longest) + 1)) {
+    if (continues(frames.at(-1)!, run[0]!)) frames.push(...run);
+  }
+  for (const run of runs.slice(0, runs.indexOf(longest)).reverse()) {
+    if (continues(run.at(-1)!, frames[0]!)) frames.unshift(...run);
+  }
+  return frames;
 }

@@ -1,7 +1,7 @@
 import { NEUTRAL, type Syllable, type Tone } from '../../../src/pinyin/syllable';
 import type { Stretch } from './pieces';
 import type { Piece } from './recipe';
-import { HALF_THIRD, LONE_CONTOURS, NEUTRAL_AFTER } from './tones';
+import { HALF_THIRD, LONE_CONTOURS, NEUTRAL_AFTER } from './contours';
 
 /** The most seconds that a syllable takes. */
 export interface Pace {
@@ -11,7 +11,7 @@ export interface Pace {
 }
 
 /** As in the recorded two-syllable words. */
-export const WORD_PACE: Pace = { running: 0.38, last: 0.5, neutral: 0.24 };
+export const WORD_PACE: Pace = { running: 0.36, last: 0.48, neutral: 0.24 };
 export const SENTENCE_PACE: Pace = { running: 0.27, last: 0.38, neutral: 0.16 };
 
 /** A closing third tone needs time to fall and rise again. */

@@ -1,6 +1,6 @@
-import { correlation, toHertz, trackPitch, type PitchTrack } from './pitch';
+import { HALF_THIRD, MIDDLE_HERTZ, type Contour } from './contours';
+import { correlation, steadyFrames, toHertz, trackPitch, type PitchTrack } from './pitch';
 import { FRAME, interpolate, RATE, toSamples, type Samples } from './signal';
-import { MIDDLE_HERTZ, steadyFrames, type Contour } from './tones';
 
 /** Speech cut into pitch periods, ready to be overlapped again at another pace or pitch (TD-PSOLA). */
 export interface Grains {
@@ -23,25 +23,21 @@ export interface Shape {
 }
 
 const NOISE_PERIOD = toSamples(0.005);
-/** Creak inside a vowel is shorter than this; it is given a pitch like the frames around it. */
-const LONGEST_CREAK_FRAMES = 3;
 /** A consonant gives up less of its length than the vowel does, as in quick speech. */
 const CONSONANT_GIVE = 0.6;
 /** A final third tone reaches its lowest pitch within this share of a word's end. */
 const THIRD_TONE_SHARE = 0.4;
 
-function bridgeGaps(track: PitchTrack, longest: number): PitchTrack {
+/** Gives the creak inside a syllable a pitch, so that it is retuned with the rest. */
+function bridgeGaps(track: PitchTrack): PitchTrack {
   const bridged = track.map(() => 0);
-  const frames = steadyFrames(track);
-  let previous = frames[0] ?? 0;
-  for (const frame of frames) {
-    const gap = frame - previous;
-    for (let step = 1; step < gap && gap <= longest + 1; step++) {
-      bridged[previous + step] = interpolate([track[previous]!, track[frame]!], step / gap);
-    }
+  steadyFrames(track).forEach((frame, index, frames) => {
+    const next = frames[index + 1] ?? frame;
     bridged[frame] = track[frame]!;
-    previous = frame;
-  }
+    for (let between = frame + 1; between < next; between++) {
+      bridged[between] = interpolate([track[frame]!, track[next]!], (between - frame) / (next - frame));
+    }
+  });
   return bridged;
 }
 
@@ -84,7 +80,7 @@ function markRun(samples: Samples, track: PitchTrack, start: number, end: number
 }
 
 export function toGrains(samples: Samples, isOneSyllable: boolean): Grains {
-  const track = bridgeGaps(trackPitch(samples), isOneSyllable ? Infinity : LONGEST_CREAK_FRAMES);
+  const track = isOneSyllable ? bridgeGaps(trackPitch(samples)) : trackPitch(samples);
   const marks: Mark[] = [];
   for (let first = 0, next = 0; first < track.length; first = next) {
     const isVoiced = track[first]! > 0;
@@ -102,7 +98,8 @@ function withoutClosingRise({ marks, samples }: Grains): number[] {
   let longest = 0;
   return marks.map(({ at, period, isVoiced }) => {
     if (!isVoiced || at < samples.length * (1 - THIRD_TONE_SHARE)) return period;
-    return (longest = Math.max(longest, period));
+    longest = Math.max(longest, Math.min(period, RATE / toHertz(HALF_THIRD.at(-1)!, MIDDLE_HERTZ)));
+    return longest;
   });
 }
 

@@ -1,39 +1,41 @@
 import { NEUTRAL, type Tone } from '../../../src/pinyin/syllable';
-import { toSemitones, trackPitch, type PitchTrack } from './pitch';
-import { FRAME_SECONDS, interpolate, mean, quantile, type Samples } from './signal';
+import { findBoundary, vowelStart } from './boundary';
+import { HALF_THIRD, LONE_CONTOURS, MIDDLE_HERTZ, type Contour } from './contours';
+import { steadyFrames, toSemitones, trackPitch, type PitchTrack } from './pitch';
+import { FRAME, FRAME_SECONDS, interpolate, mean, type Samples } from './signal';
 
-/** The middle of both speakers' range; their level tones lie within a quarter of a semitone of each other. */
-export const MIDDLE_HERTZ = 240;
+type Models = readonly (readonly [Tone, Contour])[];
 
-/** Evenly spaced pitches across a syllable's voiced part, in semitones from MIDDLE_HERTZ. */
-export type Contour = readonly number[];
+/** The two speakers' usual contours. A fall that ends in creak shows only its upper half. */
+const LONE_MODELS: Models = [
+  [1, LONE_CONTOURS[1]],
+  [2, LONE_CONTOURS[2]],
+  [2, [-1.3, -1.5, -1.2, -0.3, 1.5]],
+  [3, [-0.5, -2.2, -3.6, -4.5, -4.8, -4.5, -3, -0.5, 0.5]],
+  [3, [-3.5, -4.8, -6, -7, -7.4, -6.8, -5.4, -3, -1.5]],
+  [4, LONE_CONTOURS[4]],
+  [4, [3.8, 3.8, 2.6, 0.5, -2.2]],
+  [4, [8.5, 8, 6.5, 4.5]],
+];
+const OPENING_MODELS: Models = [
+  [1, [6.5, 6.5]],
+  [2, [0, -1.2, 0.1, 3.4, 4.6]],
+  [3, [0.6, -1.2, -3, -3.6, -3.6]],
+  [3, HALF_THIRD],
+  [4, [7.3, 5.8, 2, -1.6, -2.6]],
+  ...LONE_MODELS.filter(([tone]) => tone !== 3),
+];
+const CLOSING_MODELS: Models = [
+  [2, [-1.8, -3.5, -3.1, -0.2, 1.7]],
+  [3, [1, -2, -3.5, -3.5, -1.5]],
+  [3, [0, -2, -3.5]],
+  [4, [2.6, 2, -1.2, -1.9, -2.5]],
+  ...LONE_MODELS,
+];
 
-/** A syllable said alone. The full tones lie between the two speakers' medians. */
-export const LONE_CONTOURS: Record<Tone, Contour> = {
-  1: [4.2, 4.2, 4.2, 4.1, 4.1, 4.1, 4.1, 4.1, 4.2],
-  2: [-1, -1.7, -1.9, -1.7, -1.1, 0, 1.8, 3.8, 4.7],
-  3: [-1.2, -2.8, -4.4, -5.5, -5.9, -5.6, -4.3, -1.8, -0.5],
-  4: [5.7, 5.4, 5, 3.8, 1.8, -0.2, -1.5, -2.1, -2.6],
-  5: [-0.5, -3],
-};
-
-/** Before another syllable the third tone stays low. */
-export const HALF_THIRD: Contour = [-1.5, -3.2, -4.4, -5, -5.2];
-
-/** A neutral syllable takes its pitch from the tone before it. */
-export const NEUTRAL_AFTER: Record<Tone, Contour> = {
-  1: [1, -2.5],
-  2: [2.5, -1],
-  3: [-0.5, 1.5],
-  4: [-2.5, -4.2],
-  5: [-2, -3.5],
-};
-
-export const LONGEST_NEUTRAL_SECONDS = 0.24;
+const LONGEST_NEUTRAL_SECONDS = 0.25;
+const HIGHEST_NEUTRAL_SEMITONES = 1;
 const POINTS = 9;
-const SHORTEST_RUN_FRAMES = 4;
-/** Further than this from the syllable's median, a pitch is creak or the tracker's octave error. */
-const WIDEST_SEMITONES = 9;
 /** The height of a voice varies more than the shape of its tones. */
 const HEIGHT_WEIGHT = 0.35;
 
@@ -46,17 +48,6 @@ export interface HeardTone {
   tone: Tone;
   /** How much worse the next best tone fits, in semitones. */
   margin: number;
-}
-
-/** The frames of the voiced runs that last, leaving out stray pitches. */
-export function steadyFrames(track: PitchTrack): number[] {
-  const median = quantile(track.filter(Boolean), 0.5);
-  const runs: number[][] = [[]];
-  track.forEach((hertz, frame) => {
-    if (hertz && Math.abs(toSemitones(hertz, median)) <= WIDEST_SEMITONES) runs[runs.length - 1]!.push(frame);
-    else runs.push([]);
-  });
-  return runs.filter(({ length }) => length >= SHORTEST_RUN_FRAMES).flat();
 }
 
 function resample(points: readonly number[], from = 0, to = 1): number[] {
@@ -78,19 +69,43 @@ export function measureContour(track: PitchTrack): MeasuredContour | undefined {
   return { contour: resample(pitches, 0.04, 0.96), seconds: pitches.length * FRAME_SECONDS };
 }
 
-export function contourDistance(measured: Contour, model: Contour): number {
+function contourDistance(measured: Contour, model: Contour): number {
   const gaps = resample(model).map((pitch, point) => measured[point]! - pitch);
   const height = mean(gaps);
   return Math.hypot(Math.sqrt(mean(gaps.map((gap) => (gap - height) ** 2))), HEIGHT_WEIGHT * height);
 }
 
+function nearestTone({ contour }: MeasuredContour, models: Models): HeardTone {
+  const fits = models
+    .map(([tone, model]) => ({ tone, distance: contourDistance(contour, model) }))
+    .sort((a, b) => a.distance - b.distance);
+  const { tone, distance } = fits[0]!;
+  return { tone, margin: fits.find((fit) => fit.tone !== tone)!.distance - distance };
+}
+
+function mayBeNeutral({ contour, seconds }: MeasuredContour): boolean {
+  const falls = contour[0]! > contour.at(-1)!;
+  return falls && seconds <= LONGEST_NEUTRAL_SECONDS && Math.max(...contour) <= HIGHEST_NEUTRAL_SEMITONES;
+}
+
 /** The tone of one syllable said alone, from its pitch only; undefined where it has no voice. */
 export function hearTone(samples: Samples): HeardTone | undefined {
-  const measured = measureContour(trackPitch(samples));
-  if (!measured) return undefined;
-  const tones: Tone[] = measured.seconds <= LONGEST_NEUTRAL_SECONDS ? [1, 2, 3, 4, NEUTRAL] : [1, 2, 3, 4];
-  const [best, second] = tones
-    .map((tone) => ({ tone, distance: contourDistance(measured.contour, LONE_CONTOURS[tone]) }))
-    .sort((a, b) => a.distance - b.distance);
-  return { tone: best!.tone, margin: second!.distance - best!.distance };
+  const track = trackPitch(samples);
+  const whole = measureContour(track);
+  if (!whole) return undefined;
+  if (mayBeNeutral(whole)) return nearestTone(whole, [...LONE_MODELS, [NEUTRAL, LONE_CONTOURS[NEUTRAL]]]);
+  // The pitch of an opening m, l or w is not yet the tone's.
+  const onset = Math.min(
+    vowelStart(samples, track) / FRAME,
+    track.findIndex(Boolean) + whole.seconds / FRAME_SECONDS / 3,
+  );
+  return nearestTone(measureContour(track.slice(Math.floor(onset))) ?? whole, LONE_MODELS);
+}
+
+/** The tones of a trimmed two-syllable word. It knows no neutral tone, and is less sure than hearTone. */
+export function hearTonePair(samples: Samples): (HeardTone | undefined)[] {
+  const track = trackPitch(samples);
+  const boundary = findBoundary(samples, track);
+  const [first, second] = [measureContour(track.slice(0, boundary)), measureContour(track.slice(boundary))];
+  return [first && nearestTone(first, OPENING_MODELS), second && nearestTone(second, CLOSING_MODELS)];
 }
