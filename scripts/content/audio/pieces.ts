@@ -14,8 +14,6 @@ import { spokenSyllables, type SpokenWord } from './spoken';
 export interface Stretch {
   source: Source;
   syllables: readonly Syllable[];
-  /** False where the source has another tone and must be given this one. */
-  hasItsTones: boolean;
 }
 
 /** The second tone starts in the middle of the voice, so it is the least strained by taking another. */
@@ -27,8 +25,8 @@ const A_FINAL = /a[in]?$/;
 const DROPPED_FINAL = /(?:[aeu]i|n|[zcshr]i)$/;
 const A_CURL: Syllable = { letters: 'wan', tone: 2, erhua: true };
 
-function fromRecording({ file }: Recording, syllables: readonly Syllable[], hasItsTones = true): Stretch {
-  return { source: { kind: 'recording', file }, syllables, hasItsTones };
+function fromRecording({ file }: Recording, syllables: readonly Syllable[]): Stretch {
+  return { source: { kind: 'recording', file }, syllables };
 }
 
 function inAnyTone(letters: string, catalogue: Catalogue): Source {
@@ -50,12 +48,12 @@ function erhuaSource(letters: string, catalogue: Catalogue): Source {
 function oneSyllable(written: Syllable, catalogue: Catalogue): Stretch {
   const syllable = { ...written, letters: standardSpelling(written.letters) };
   const { letters, tone, erhua } = syllable;
+  const from = (source: Source): Stretch => ({ source, syllables: [syllable] });
   const [recording] = catalogue.saying([syllable]);
   if (recording) return fromRecording(recording, [syllable]);
-  const retuned = (source: Source): Stretch => ({ source, syllables: [syllable], hasItsTones: false });
-  if (erhua) return retuned(erhuaSource(letters, catalogue));
+  if (erhua) return from(erhuaSource(letters, catalogue));
   const word = tone === NEUTRAL ? catalogue.endingIn(letters) : undefined;
-  return retuned(word ? { kind: 'ending', file: word.file } : inAnyTone(letters, catalogue));
+  return from(word ? { kind: 'ending', file: word.file } : inAnyTone(letters, catalogue));
 }
 
 function recordingOf(

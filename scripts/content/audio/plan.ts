@@ -39,7 +39,7 @@ function voiceOf(pieces: readonly Piece[]): Voice {
 
 function wholeRecording({ hanzi, readings }: WordClipRequest, catalogue: Catalogue): Recording | undefined {
   const [ofFirstReading] = catalogue.saying(spokenSyllables(readings[0]));
-  // One syllable is never joined, so it can always say the reading on the card.
+  // A single syllable can be retuned, so it always says the reading on the card.
   if (ofFirstReading || spokenSyllables(readings[0]).length === 1) return ofFirstReading;
   const own = catalogue.named(hanzi);
   if (own?.readings.every((reading) => readings.includes(reading))) return own;
@@ -62,7 +62,7 @@ function stretchesInSentence(word: SpokenWord, catalogue: Catalogue): Stretch[] 
     own?.readings.some((reading) => formatReading(spokenSyllables(reading)) === formatReading(syllables)) &&
     own.readings.every((reading) => differOnlyByNeutralTones(reading, word.reading));
   if (!own || !fits) return stretchesOf(word, catalogue);
-  return [{ source: { kind: 'recording', file: own.file }, syllables, hasItsTones: true }];
+  return [{ source: { kind: 'recording', file: own.file }, syllables }];
 }
 
 export function planSentence(request: SentenceClipRequest, catalogue: Catalogue): Plan {

@@ -25,14 +25,12 @@ function secondsOf({ tone }: Syllable, isLast: boolean, pace: Pace): number {
   return tone === 3 ? pace.last * FULL_THIRD_STRETCH : pace.last;
 }
 
-function pitchOf(
-  { syllables, hasItsTones }: Stretch,
-  before: Tone | undefined,
-  runsOn: boolean,
-): Piece['pitch'] {
+/** A recorded word keeps its melody. A single syllable is given its tone, whichever it was recorded in. */
+function pitchOf({ syllables }: Stretch, before: Tone | undefined, runsOn: boolean): Piece['pitch'] {
   const { tone } = syllables.at(-1)!;
-  if (tone === 3 && runsOn) return syllables.length > 1 ? 'stayLow' : HALF_THIRD;
-  if (hasItsTones) return undefined;
+  const isHalfThird = tone === 3 && runsOn;
+  if (syllables.length > 1) return isHalfThird ? 'stayLow' : undefined;
+  if (isHalfThird) return HALF_THIRD;
   return tone === NEUTRAL && before ? NEUTRAL_AFTER[before] : LONE_CONTOURS[tone];
 }
 
