@@ -7,6 +7,7 @@ import {
   markSyllable,
   NEUTRAL,
   parseReading,
+  toneName,
   type Syllable,
   type Tone,
 } from './syllable';
@@ -130,12 +131,37 @@ export function explainGrade(grade: PinyinGrade, word: Word): string | undefined
 }
 
 /** What to write under a syllable of the verdict. */
-export function describeSyllable({ status, expected, typed }: AlignedSyllable, input: string): string {
-  const toneName = (tone?: Tone): string => (tone === NEUTRAL ? 'neutral' : `tone ${tone}`);
-  if (status === 'right') return toneName(expected?.tone);
+function describeSyllable({ status, expected, typed }: AlignedSyllable, input: string): string {
   if (!typed) return 'missing';
   if (!expected) return 'extra';
+  if (status === 'right') return toneName(expected.tone);
   if (status === 'spelling' || !typed.tone) return `not ${input.slice(typed.start, typed.end)}`;
   if (!typed.toneTyped) return `needs ${toneName(expected.tone)}`;
   return `${toneName(expected.tone)}, not ${typed.tone === NEUTRAL ? 'neutral' : typed.tone}`;
+}
+
+export interface SyllableReport {
+  pinyin: string;
+  status: AlignedSyllable['status'];
+  note: string;
+}
+
+export function reportSyllables({ syllables }: PinyinGrade, input: string): SyllableReport[] {
+  return syllables.map((syllable) => ({
+    pinyin: syllable.expected
+      ? markSyllable(syllable.expected)
+      : input.slice(syllable.typed?.start, syllable.typed?.end),
+    status: syllable.status,
+    note: describeSyllable(syllable, input),
+  }));
+}
+
+/** The whole verdict, for a screen reader. */
+export function speakGrade(grade: PinyinGrade, word: Word, input: string): string {
+  const slips = reportSyllables(grade, input).flatMap(({ pinyin, status, note }) =>
+    status === 'right' ? [] : [`${pinyin}: ${note}.`],
+  );
+  return [`${word.pinyinMarked}, ${word.meaning}.`, ...slips, explainGrade(grade, word) ?? '']
+    .join(' ')
+    .trim();
 }

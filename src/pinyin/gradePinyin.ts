@@ -1,7 +1,7 @@
 import { align, tabulatePieces, type AlignedSyllable, type PieceTable } from './align';
 import { readLetters } from './letters';
 import { parseReading } from './syllable';
-import { acceptedReadings, type Homograph, type Word } from './word';
+import { acceptedReadings, type Homograph, type Script, type Word } from './word';
 
 export const LONGEST_PINYIN_ANSWER = 60;
 
@@ -50,4 +50,9 @@ export function gradePinyin(input: string, word: Word): PinyinGrade {
     return typed ? [{ ...homograph, reading: typed }] : [];
   });
   return { verdict: 'wrong', syllables, reading, otherRegion, otherWord };
+}
+
+/** The input reads another word that looks just like this one in the script shown: 只 and 只, but not 隻 and 只. */
+export function readsLookalike({ otherWord }: PinyinGrade, word: Word, script: Script): boolean {
+  return otherWord !== undefined && (script === 'simplified' || otherWord.traditional === word.traditional);
 }

@@ -2,6 +2,7 @@ import { tabulatePieces } from './align';
 import { isSyllable } from './inventory';
 import { readLetters } from './letters';
 import type { Piece } from './piece';
+import { parseReading, type Tone } from './syllable';
 
 function unlikeliness(piece: Piece, startsAfterBreak: boolean): number {
   if (!isSyllable(piece.letters)) return 4 + 4 * piece.letters.length + (piece.erhua ? 1 : 0);
@@ -27,4 +28,16 @@ export function splitSyllables(input: string): Piece[] {
     }
   }
   return best[0]!.pieces;
+}
+
+/** Cuts a word's own marked pinyin into its syllables, each with any apostrophe or hyphen before it. */
+export function splitAsReading(marked: string, numbered: string): { text: string; tone: Tone }[] {
+  const { letters } = readLetters(marked);
+  let [count, start] = [0, 0];
+  return parseReading(numbered).map((syllable) => {
+    count += syllable.letters.length + Number(syllable.erhua);
+    const text = marked.slice(start, letters[count - 1]?.end);
+    start += text.length;
+    return { text, tone: syllable.tone };
+  });
 }

@@ -57,3 +57,7 @@ export function markReading(numbered: string): string {
 export function standardSpelling(letters: string): string {
   return letters.replace(/^([jqxy])v/, '$1u');
 }
+
+export function toneName(tone: Tone): string {
+  return tone === NEUTRAL ? 'neutral' : `tone ${tone}`;
+}

@@ -48,3 +48,9 @@ export function wordIdOf(senseId: string, list: WordList): string {
 export function senseIdOf(wordId: string): string {
   return wordId.replace(TOCFL_PREFIX, '');
 }
+
+export type Script = 'simplified' | 'traditional';
+
+export function inScript(word: { hanzi: string; traditional: string }, script: Script): string {
+  return script === 'traditional' ? word.traditional : word.hanzi;
+}

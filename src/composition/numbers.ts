@@ -1,0 +1,105 @@
+import { wordsAround } from './fixedWords';
+
+/** A number in a sentence: characters[start, end), and the digits that may stand for it. */
+export interface NumberSpan {
+  start: number;
+  end: number;
+  values: string[];
+  hasDigits: boolean;
+}
+
+const DIGIT_OF: Record<string, number> = {
+  零: 0,
+  〇: 0,
+  一: 1,
+  二: 2,
+  两: 2,
+  兩: 2,
+  三: 3,
+  四: 4,
+  五: 5,
+  六: 6,
+  七: 7,
+  八: 8,
+  九: 9,
+};
+const UNIT_OF: Record<string, number> = { 十: 10, 百: 100, 千: 1000, 万: 1e4, 萬: 1e4, 亿: 1e8, 億: 1e8 };
+export const NUMERALS = Object.keys({ ...DIGIT_OF, ...UNIT_OF }).join('');
+
+const PLAIN = `[${Object.keys(DIGIT_OF).join('')}]`;
+const RUN = new RegExp(`(?:[${NUMERALS}]|\\d(?:\\.(?=\\d))?)+`, 'g');
+const DECIMALS = new RegExp(`^[点點](${PLAIN}+)(?![十分刻])`);
+
+// These look like the words 一点 "a little" and 十分 "very", but tell the time.
+const CLOCK_TIME = /[午晨上在天是到从從经經]一[点點]|一[点點][钟鐘半零二三四五十一]|十分[钟鐘]|[点點差]十分/;
+
+function digitByDigit(numerals: string): string {
+  return [...numerals].map((numeral) => DIGIT_OF[numeral] ?? numeral).join('');
+}
+
+/** 二十五, 一百零五, 3万, and the spoken 两百五 for 250. */
+function quantity(numerals: string): number {
+  let [total, section, last, lastUnit] = [0, 0, 0, 1];
+  for (const part of numerals.match(/[\d.]+|./g) ?? []) {
+    const unit = UNIT_OF[part];
+    if (!unit) {
+      last = DIGIT_OF[part] ?? Number(part);
+      if (last === 0) lastUnit = 1;
+      continue;
+    }
+    if (unit >= 1e4) [total, section] = [total + (section + last || 1) * unit, 0];
+    else section += (last || 1) * unit;
+    [last, lastUnit] = [0, unit];
+  }
+  return total + section + (last < 10 && lastUnit > 10 ? (last * lastUnit) / 10 : last);
+}
+
+function valuesOf(numerals: string, next: string): string[] {
+  if (/^[\d.]+$/.test(numerals)) return [numerals];
+  if ([...numerals].some((numeral) => UNIT_OF[numeral])) {
+    // 二三十 is "twenty or thirty", which no one number writes.
+    return new RegExp(`(?![零〇])${PLAIN}{2}`).test(numerals) ? [] : [String(quantity(numerals))];
+  }
+  const digits = digitByDigit(numerals);
+  if (/^0\d$/.test(digits)) return [digits, digits.slice(1)];
+  return digits.length !== 2 || /[年级級]/.test(next) ? [digits] : [];
+}
+
+function isInsideWord(characters: readonly string[], start: number, end: number): boolean {
+  const isClockTime = CLOCK_TIME.test(characters.slice(Math.max(0, start - 1), end + 2).join(''));
+  return !isClockTime && wordsAround(characters, start, end).length > 0;
+}
+
+function spansOfRun(text: string, start: number, end: number): NumberSpan[] {
+  const spans: NumberSpan[] = [];
+  const add = (from: number, to: number, values: string[]): void => {
+    const hasDigits = /\d/.test(text.slice(from, to));
+    spans.push({ start: from, end: to, values, hasDigits });
+    const percent = values.map((value) => `${value}%`);
+    if (text[to] === '%') spans.push({ start: from, end: to + 1, values: percent, hasDigits });
+    if (text.endsWith('百分之', from)) spans.push({ start: from - 3, end: to, values: percent, hasDigits });
+  };
+  const values = valuesOf(text.slice(start, end), text[end] ?? '');
+  add(start, end, values);
+  const decimals = DECIMALS.exec(text.slice(end));
+  if (decimals)
+    add(
+      start,
+      end + decimals[0].length,
+      values.map((value) => `${value}.${digitByDigit(decimals[1] ?? '')}`),
+    );
+  return spans;
+}
+
+/** The numbers of a normalised sentence. A numeral inside a word, as in 一起 or 星期一, is none. */
+export function findNumbers(characters: readonly string[]): NumberSpan[] {
+  // One code unit a character, so that offsets in the text are offsets in `characters`.
+  const text = characters.map((character) => (character.length > 1 ? '\ufffd' : character)).join('');
+  return [...text.matchAll(RUN)].flatMap(({ index, 0: run }) => {
+    // In 星期五三点 the first numeral closes the day's name.
+    const start =
+      run.length > 1 && /(?:星期|[礼禮]拜|[周週])$/.test(text.slice(0, index)) ? index + 1 : index;
+    const end = index + run.length;
+    return isInsideWord(characters, start, end) ? [] : spansOfRun(text, start, end);
+  });
+}
