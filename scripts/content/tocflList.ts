@@ -16,6 +16,9 @@ const GLOSSARY_POS: [RegExp, string[]][] = [
   [/^Conj$/, ['conj']],
 ];
 
+/** Where a row's columns fit two senses, and its neighbours in the list show that it means the second. */
+const INTENDED_SENSES = ['乘2', '哇2', '呀2'];
+
 const text = v.pipe(v.string(), v.nonEmpty());
 const rowSchema = v.object({
   ID: matching(/^L\d-\d+$/),
@@ -45,6 +48,7 @@ function findSense(row: TocflRow, glossary: Glossary): Sense | undefined {
     (sense) => sense.traditional === row.Traditional,
     (sense) => readsLike(sense, differByNeutralTonesAtMost),
     (sense) => readsLike(sense, (a, b) => a === b),
+    (sense) => INTENDED_SENSES.includes(sense.id),
     (sense) => pos.includes(sense.pos[0] ?? ''),
     (sense) => sense.pos.some((each) => pos.includes(each)),
   )[0];
