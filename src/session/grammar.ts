@@ -1,0 +1,41 @@
+import { normalise } from '../composition/normalise';
+import type { Script } from '../pinyin/word';
+
+const BLANK = '___';
+
+export interface GrammarItem {
+  id: string;
+  point: string;
+  sentenceWithBlank: string;
+  answer: string;
+  /** The answer first. */
+  choices: string[];
+  traditionalWithBlank: string;
+  traditionalChoices: string[];
+  level: number;
+  translation: string;
+}
+
+/** Which choice the input is, in either script; undefined where it is none of the four. */
+export function choiceTyped(input: string, item: GrammarItem): number | undefined {
+  const typed = normalise(input).join('');
+  const index = [...item.choices, ...item.traditionalChoices].findIndex(
+    (choice) => normalise(choice).join('') === typed,
+  );
+  return index < 0 ? undefined : index % item.choices.length;
+}
+
+export function grammarInScript(
+  item: GrammarItem,
+  script: Script,
+): { question: string; solved: string; choices: string[] } {
+  const [sentence, choices] =
+    script === 'traditional'
+      ? [item.traditionalWithBlank, item.traditionalChoices]
+      : [item.sentenceWithBlank, item.choices];
+  return {
+    question: sentence.replace(BLANK, '＿＿'),
+    solved: sentence.replace(BLANK, choices[0] ?? ''),
+    choices,
+  };
+}
