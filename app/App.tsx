@@ -1,0 +1,52 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactNode } from 'react';
+import { AppState, StyleSheet, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { Provider } from 'react-redux';
+import { colours, sizes } from '@/constants/theme';
+import { KeyboardRoot } from '@/src/components/KeyboardArea';
+import { ToastHost } from '@/src/components/ToastHost';
+import { loadHomeFonts } from '@/src/device/fonts';
+import { deviceStorage } from '@/src/device/storage';
+import { persist } from '@/src/store/persistence/persistence';
+import { createAppStore } from '@/src/store/store';
+import { Navigation } from './Navigation';
+
+void SplashScreen.preventAutoHideAsync();
+
+export function App(): ReactNode {
+  const [store] = useState(createAppStore);
+  const [isReady, setReady] = useState(false);
+
+  useEffect(() => {
+    const { sync, stop } = persist(store, deviceStorage, () =>
+      Toast.show({ text1: 'Your progress was not saved.' }),
+    );
+    void Promise.all([sync(), loadHomeFonts()]).then(() => setReady(true));
+    // On leaving, to save what a failed write left; on returning, to see what another tab did.
+    const subscription = AppState.addEventListener('change', sync);
+    return () => {
+      subscription.remove();
+      stop();
+    };
+  }, [store]);
+
+  return (
+    <Provider store={store}>
+      <SafeAreaProvider style={styles.page}>
+        <KeyboardRoot>
+          <StatusBar style="dark" />
+          <View style={styles.column}>{isReady && <Navigation onReady={SplashScreen.hide} />}</View>
+          <ToastHost />
+        </KeyboardRoot>
+      </SafeAreaProvider>
+    </Provider>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { backgroundColor: colours.page },
+  column: { flex: 1, width: '100%', maxWidth: sizes.column, alignSelf: 'center' },
+});

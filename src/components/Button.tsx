@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { colours, outcomeColours, sizes, space } from '@/constants/theme';
+import { Icon, type IconName } from './Icon';
+import { Surface, type SurfaceProps } from './Surface';
+import { Txt } from './Txt';
+
+interface ButtonProps extends SurfaceProps {
+  label: string;
+  kind?: 'primary' | 'plain' | 'quiet' | 'danger';
+  icon?: IconName;
+}
+
+const LABEL_COLOURS = {
+  primary: colours.onPrimary,
+  plain: colours.text,
+  quiet: colours.softText,
+  danger: outcomeColours.wrong.text,
+};
+
+export function Button({ label, kind = 'plain', icon, style, ...rest }: ButtonProps): ReactNode {
+  return (
+    <Surface {...rest} style={[styles.button, styles[kind], style]}>
+      {icon && <Icon name={icon} colour={LABEL_COLOURS[kind]} />}
+      <Txt variant="strong" centred colour={LABEL_COLOURS[kind]} style={styles.label}>
+        {label}
+      </Txt>
+    </Surface>
+  );
+}
+
+interface IconButtonProps extends SurfaceProps {
+  label: string;
+  icon: IconName;
+  quiet?: boolean;
+}
+
+export function IconButton({ label, icon, quiet, style, ...rest }: IconButtonProps): ReactNode {
+  return (
+    <Surface aria-label={label} {...rest} style={[quiet && styles.quiet, style]}>
+      <Icon name={icon} />
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.xs },
+  primary: { backgroundColor: colours.primary, borderColor: colours.primary, minHeight: sizes.button },
+  plain: {},
+  quiet: { backgroundColor: 'transparent', borderColor: 'transparent', boxShadow: 'none' },
+  danger: { borderColor: outcomeColours.wrong.border },
+  label: { flexShrink: 1 },
+});

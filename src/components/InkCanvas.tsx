@@ -1,0 +1,78 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import Svg, { Line, Polyline } from 'react-native-svg';
+import { colours, radii, sizes } from '@/constants/theme';
+import type { Point, Stroke } from '@/src/handwriting/recogniser';
+
+const GRID = [
+  ['50%', '0%', '50%', '100%'],
+  ['0%', '50%', '100%', '50%'],
+  ['0%', '0%', '100%', '100%'],
+  ['100%', '0%', '0%', '100%'],
+] as const;
+
+/** A finger's path, kept outside React so that no point is lost between renders. */
+function strokeGesture(
+  onMove: (points: Stroke) => void,
+  onStroke: (stroke: Stroke) => void,
+): ReturnType<typeof Gesture.Pan> {
+  let points: Point[] = [];
+  return Gesture.Pan()
+    .runOnJS(true)
+    .minDistance(0)
+    .maxPointers(1)
+    .onBegin(({ x, y }) => onMove((points = [[x, y]])))
+    .onUpdate(({ x, y }) => onMove((points = [...points, [x, y]])))
+    .onFinalize(({ x, y }) => {
+      if (points.length > 0) onStroke([...points, [x, y]]);
+      onMove((points = []));
+    });
+}
+
+interface InkCanvasProps {
+  strokes: readonly Stroke[];
+  /** Must keep its identity while a stroke is being drawn. */
+  onStroke: (stroke: Stroke) => void;
+}
+
+export function InkCanvas({ strokes, onStroke }: InkCanvasProps): ReactNode {
+  const [current, setCurrent] = useState<Stroke>([]);
+  const gesture = useMemo(() => strokeGesture(setCurrent, onStroke), [onStroke]);
+  return (
+    <GestureHandlerRootView style={styles.frame}>
+      <GestureDetector gesture={gesture}>
+        <View accessible role="img" aria-label="Writing area" collapsable={false} style={styles.canvas}>
+          <Svg width="100%" height="100%">
+            {GRID.map(([x1, y1, x2, y2], at) => (
+              <Line key={at} x1={x1} y1={y1} x2={x2} y2={y2} stroke={colours.line} strokeDasharray="6 6" />
+            ))}
+            {[...strokes, current].map((stroke, at) => (
+              <Polyline
+                key={at}
+                points={stroke.join(' ')}
+                fill="none"
+                stroke={colours.text}
+                strokeWidth={sizes.ink}
+                strokeLinecap="round"
+                strokeLinejoin="round"
+              />
+            ))}
+          </Svg>
+        </View>
+      </GestureDetector>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignSelf: 'center', width: '100%', maxWidth: sizes.canvas, aspectRatio: 1 },
+  canvas: {
+    flex: 1,
+    backgroundColor: colours.card,
+    borderColor: colours.outline,
+    borderWidth: sizes.line,
+    borderRadius: radii.tile,
+    overflow: 'hidden',
+  },
+});

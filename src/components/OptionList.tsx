@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { outcomeColours, sizes, space } from '@/constants/theme';
+import { Icon } from './Icon';
+import { layout, Row, Surface, tinted } from './Surface';
+import { Hanzi, Txt } from './Txt';
+
+interface OptionListProps {
+  options: readonly string[];
+  rightOption: string;
+  /** Set once the question has been answered. */
+  picked: string | undefined;
+  onPick: (option: string) => void;
+  /** Short Chinese options, two to a line. */
+  inHanzi?: boolean;
+}
+
+export function OptionList({ options, rightOption, picked, onPick, inHanzi }: OptionListProps): ReactNode {
+  return (
+    <Row wrap>
+      {options.map((option) => {
+        const outcome =
+          picked === undefined
+            ? 'plain'
+            : option === rightOption
+              ? 'right'
+              : option === picked
+                ? 'wrong'
+                : 'plain';
+        const colour = outcomeColours[outcome].text;
+        return (
+          <Surface
+            key={option}
+            testID={`option-${outcome}`}
+            aria-label={
+              outcome === 'plain'
+                ? undefined
+                : `${option}, ${outcome === 'right' ? 'the right answer' : 'your answer'}`
+            }
+            onPress={() => picked === undefined && onPick(option)}
+            style={[styles.option, inHanzi ? layout.share : styles.wide, tinted(outcome)]}
+          >
+            {outcome !== 'plain' && (
+              <Icon name={outcome === 'right' ? 'checkmark' : 'close'} colour={colour} />
+            )}
+            {inHanzi ? (
+              <Hanzi size="row" colour={colour}>
+                {option}
+              </Hanzi>
+            ) : (
+              <Txt variant="strong" centred colour={colour} style={styles.text}>
+                {option}
+              </Txt>
+            )}
+          </Surface>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: { flexDirection: 'row', gap: space.sm, minHeight: sizes.button + space.xs, padding: space.sm },
+  wide: { width: '100%' },
+  text: { flexShrink: 1 },
+});

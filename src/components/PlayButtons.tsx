@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import type { ClipControls } from '@/src/hooks/useClip';
+import type { Voice } from '@/src/pinyin/word';
+import { Button, IconButton } from './Button';
+import { Row } from './Surface';
+import { Txt } from './Txt';
+
+export const VOICE_NAMES: Record<Voice, string> = {
+  whole: 'Native speaker, one recording',
+  joined: 'Native speaker, joined from recordings',
+  synthetic: 'Synthetic voice',
+};
+
+interface PlayButtonsProps {
+  clip: ClipControls;
+  withSlow?: boolean;
+  label?: string;
+}
+
+export function PlayButtons({ clip, withSlow, label = 'Play audio' }: PlayButtonsProps): ReactNode {
+  return (
+    <Row centred>
+      <IconButton
+        label={label}
+        icon={clip.isMissing ? 'volume-mute-outline' : 'volume-medium-outline'}
+        disabled={clip.isMissing}
+        onPress={clip.play}
+      />
+      {withSlow && <Button label="Slow" disabled={clip.isMissing} onPress={clip.playSlowly} />}
+    </Row>
+  );
+}
+
+interface AudioNoteProps {
+  clip: ClipControls;
+  /** Named only where it is not one native recording. */
+  voice?: Voice;
+}
+
+export function AudioNote({ clip, voice }: AudioNoteProps): ReactNode {
+  if (!clip.isMissing && (!voice || voice === 'whole')) return null;
+  return (
+    <Txt variant="small" soft centred>
+      {clip.isMissing || !voice ? 'The audio for this is missing.' : VOICE_NAMES[voice]}
+    </Txt>
+  );
+}

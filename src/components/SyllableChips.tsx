@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { outcomeColours, radii, sizes, space } from '@/constants/theme';
+import type { SyllableReport } from '@/src/pinyin/explain';
+import { Icon } from './Icon';
+import { Row, tinted } from './Surface';
+import { Txt } from './Txt';
+
+interface SyllableChipsProps {
+  chips: readonly SyllableReport[];
+  compact?: boolean;
+}
+
+/** Each syllable of a verdict, with a tick or a cross and what went wrong. */
+export function SyllableChips({ chips, compact }: SyllableChipsProps): ReactNode {
+  return (
+    <Row wrap centred style={compact && styles.compactRow}>
+      {chips.map(({ pinyin, status, note }, at) => {
+        const outcome = status === 'right' ? 'right' : 'wrong';
+        const colour = outcomeColours[outcome].text;
+        return (
+          <View
+            key={at}
+            accessible
+            testID={`syllable-${status}`}
+            style={[styles.chip, compact && styles.compactChip, tinted(outcome)]}
+          >
+            <Row style={styles.line}>
+              <Icon name={status === 'right' ? 'checkmark' : 'close'} size={14} colour={colour} />
+              <Txt
+                variant={compact ? 'strong' : 'heading'}
+                colour={colour}
+                style={status === 'extra' && styles.struck}
+              >
+                {pinyin}
+              </Txt>
+            </Row>
+            <Txt variant="small" colour={colour} style={compact && styles.compactNote}>
+              {note}
+            </Txt>
+          </View>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  compactRow: { gap: space.xs },
+  chip: {
+    alignItems: 'center',
+    maxWidth: '100%',
+    borderWidth: sizes.line,
+    borderRadius: radii.button,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
+  compactChip: { borderRadius: radii.cell, paddingHorizontal: space.xs, paddingVertical: 0 },
+  compactNote: { fontSize: 11, lineHeight: 15 },
+  line: { gap: 2 },
+  struck: { textDecorationLine: 'line-through' },
+});

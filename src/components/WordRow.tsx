@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import { colours, radii, sizes, space } from '@/constants/theme';
+import { useScript } from '@/src/hooks/useStore';
+import { inScript, type Word } from '@/src/pinyin/word';
+import { PinyinText } from './PinyinText';
+import { Row } from './Surface';
+import { Hanzi, Txt } from './Txt';
+import { CheckToggle, StarToggle } from './WordToggles';
+
+interface WordRowProps {
+  word: Word;
+  /** Follows the meaning: the word's course, or what was typed for it. */
+  note?: string;
+  onOpen: (word: Word) => void;
+}
+
+export function WordRow({ word, note, onOpen }: WordRowProps): ReactNode {
+  const script = useScript(word.list);
+  const hanzi = inScript(word, script);
+  return (
+    <Row testID="word-row" style={styles.row}>
+      <Pressable
+        role="button"
+        onPress={() => onOpen(word)}
+        style={({ pressed }) => [styles.word, pressed && styles.pressed]}
+      >
+        <Row wrap style={styles.names}>
+          <Hanzi size="row" script={script}>
+            {hanzi}
+          </Hanzi>
+          <PinyinText word={word} variant="strong" />
+        </Row>
+        <Txt variant="small" soft>
+          {note ? `${word.meaning} · ${note}` : word.meaning}
+        </Txt>
+      </Pressable>
+      <StarToggle quiet wordId={word.id} name={hanzi} />
+      <CheckToggle quiet wordId={word.id} name={hanzi} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: 0, borderTopWidth: sizes.line, borderColor: colours.line },
+  word: { flex: 1, paddingVertical: space.sm, borderRadius: radii.cell },
+  pressed: { backgroundColor: colours.selectedTint },
+  names: { rowGap: 0 },
+});

@@ -1,0 +1,42 @@
+import { useEffect, useSyncExternalStore } from 'react';
+import { isClipMissing, loadClip, onClipsChange, playClip, stopAudio } from '@/src/device/audio';
+import { useAppSelector } from './useStore';
+
+export interface ClipControls {
+  isMissing: boolean;
+  play(): void;
+  playSlowly(): void;
+  /** Plays unless the learner has switched autoplay off. */
+  autoplay(): void;
+}
+
+/** Loads a clip, so that it plays at once when asked. */
+export function useClip(audioFile = ''): ClipControls {
+  const isAutoplayOn = useAppSelector((state) => state.settings.autoplay);
+  const isMissing = useSyncExternalStore(onClipsChange, () => isClipMissing(audioFile));
+  usePreload(audioFile);
+  return {
+    isMissing,
+    play: () => playClip(audioFile),
+    playSlowly: () => playClip(audioFile, true),
+    autoplay: () => (isAutoplayOn ? playClip(audioFile) : undefined),
+  };
+}
+
+export function usePreload(audioFile: string | undefined): void {
+  useEffect(() => {
+    if (audioFile !== undefined) loadClip(audioFile);
+  }, [audioFile]);
+}
+
+/** Plays the clip as each item appears, where autoplay is on. */
+export function usePromptAudio(audioFile: string | undefined, turnKey: string): void {
+  const isAutoplayOn = useAppSelector((state) => state.settings.autoplay);
+  useEffect(() => {
+    if (audioFile && isAutoplayOn) playClip(audioFile);
+  }, [audioFile, turnKey, isAutoplayOn]);
+}
+
+export function useSilenceOnLeaving(): void {
+  useEffect(() => stopAudio, []);
+}

@@ -1,0 +1,113 @@
+import { useRoute, type RouteProp } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { Button } from '@/src/components/Button';
+import { Choices } from '@/src/components/Choices';
+import { CountField } from '@/src/components/CountField';
+import { Screen, Section } from '@/src/components/Screen';
+import { Card } from '@/src/components/Surface';
+import { SwitchRow } from '@/src/components/SwitchRow';
+import { Txt } from '@/src/components/Txt';
+import { courseOrFirst, sourceOrFirst, SOURCES } from '@/src/data/catalogue';
+import { poolOf } from '@/src/data/pool';
+import { useAppDispatch, useAppSelector, useProgressOf } from '@/src/hooks/useStore';
+import { itemKindOf, MODE_NAMES, MODES, MOST_ITEMS, type Setup } from '@/src/session/session';
+import { defaultSetup, withTask } from '@/src/session/settings';
+import { describeQueue, FILTERS, ITEM_NAMES, TASKS, togglesOf } from '@/src/session/setupOptions';
+import { startSession } from '@/src/store/startSession';
+import type { StackRoutes } from './routes';
+import { useRouter } from './useRouter';
+
+export function SetupScreen(): ReactNode {
+  const router = useRouter();
+  const dispatch = useAppDispatch();
+  const { params } = useRoute<RouteProp<StackRoutes, 'Setup'>>();
+  // On the web the mode comes from the address, which can say anything.
+  const mode = MODES.find((each) => each === params?.mode) ?? 'basic';
+  const settings = useAppSelector((state) => state.settings);
+  const [setup, setSetup] = useState(() => defaultSetup(mode, settings));
+  const [isCountValid, setCountValid] = useState(true);
+  const change = (part: Partial<Setup>): void => setSetup({ ...setup, ...part });
+
+  const source = sourceOrFirst(setup.source).id;
+  const available = poolOf({ ...setup, source }, useProgressOf(), courseOrFirst(settings.course).list)
+    .available.length;
+  const kind = itemKindOf(setup);
+  const tasks = TASKS[mode];
+
+  function start(): void {
+    if (dispatch(startSession(setup))) router.replace('Session');
+  }
+
+  function chooseAll(): void {
+    change({ count: available });
+    setCountValid(true);
+  }
+
+  return (
+    <Screen
+      label="Session setup"
+      title={MODE_NAMES[mode]}
+      onBack={router.goBack}
+      footer={
+        <>
+          <Txt role="status" variant="small" soft centred>
+            {describeQueue(setup, available)}
+          </Txt>
+          <Button kind="primary" label="Start" disabled={available === 0 || !isCountValid} onPress={start} />
+        </>
+      }
+    >
+      {tasks && (
+        <Section label="Task">
+          <Choices
+            label="Task"
+            options={tasks}
+            chosen={setup.task}
+            onChoose={(task) => setSetup(withTask(setup, task, settings))}
+          />
+          <Txt variant="small" soft>
+            {tasks.find(({ id }) => id === setup.task)?.summary}
+          </Txt>
+        </Section>
+      )}
+      {kind !== 'grammar' && (
+        <>
+          <Section label="Source">
+            <Choices
+              label="Source"
+              options={SOURCES}
+              chosen={source}
+              onChoose={(id) => change({ source: id })}
+            />
+          </Section>
+          <Section label="Filter">
+            <Choices
+              label="Filter"
+              options={FILTERS}
+              chosen={setup.filter}
+              onChoose={(filter) => change({ filter })}
+            />
+          </Section>
+        </>
+      )}
+      <Card>
+        <CountField
+          label={`Number of ${ITEM_NAMES[kind]}s`}
+          value={setup.count}
+          most={kind === 'grammar' ? available : MOST_ITEMS}
+          onChange={(count) => change({ count })}
+          onValidity={setCountValid}
+        />
+        {kind === 'grammar' && <Button label={`All ${available}`} onPress={chooseAll} />}
+        {togglesOf(setup).map(({ name, label }) => (
+          <SwitchRow
+            key={name}
+            label={label}
+            value={setup[name]}
+            onChange={(value) => change({ [name]: value })}
+          />
+        ))}
+      </Card>
+    </Screen>
+  );
+}

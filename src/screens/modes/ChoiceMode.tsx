@@ -1,0 +1,52 @@
+import { useMemo, type ReactNode } from 'react';
+import { OptionList } from '@/src/components/OptionList';
+import { AudioNote, PlayButtons } from '@/src/components/PlayButtons';
+import { Txt } from '@/src/components/Txt';
+import { VerdictLabel, verdictName } from '@/src/components/VerdictLabel';
+import { allWords } from '@/src/data/words';
+import { useClip } from '@/src/hooks/useClip';
+import { choicesFor } from '@/src/session/choices';
+import { ModeFrame, NextButton, type WordModeProps } from './ModeFrame';
+import { PromptCard } from './PromptCard';
+import { WordFace } from './WordFace';
+
+export function ChoiceMode({ session, turn, word, script }: WordModeProps): ReactNode {
+  const clip = useClip(word.audioFile);
+  // Seeded by the session, so that a resumed question has the same options.
+  const seed = session.startedAt + 2 * session.index;
+  const options = useMemo(
+    () => choicesFor(word, allWords(), seed).map(({ meaning }) => meaning),
+    [word, seed],
+  );
+  const verdict = turn.answer && { isCorrect: turn.answer.outcome === 'correct' };
+
+  function pick(meaning: string): void {
+    turn.record({
+      input: meaning,
+      outcome: meaning === word.meaning ? 'correct' : 'wrong',
+      wordIds: [word.id],
+    });
+    clip.autoplay();
+  }
+
+  return (
+    <ModeFrame
+      session={session}
+      wordId={word.id}
+      announcement={verdict && `${verdictName(verdict)}. ${word.pinyinMarked}, ${word.meaning}.`}
+      footer={verdict && <NextButton turn={turn} />}
+    >
+      <PromptCard>
+        {verdict ? <VerdictLabel {...verdict} /> : <Txt variant="label">Choose the meaning</Txt>}
+        <WordFace
+          word={word}
+          script={script}
+          showPinyin={session.setup.showPinyin || Boolean(verdict)}
+          beside={verdict && <PlayButtons clip={clip} />}
+        />
+        {verdict && <AudioNote clip={clip} />}
+      </PromptCard>
+      <OptionList options={options} rightOption={word.meaning} picked={turn.answer?.input} onPick={pick} />
+    </ModeFrame>
+  );
+}

@@ -1,0 +1,101 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { IconButton } from '@/src/components/Button';
+import { verdictName } from '@/src/components/VerdictLabel';
+import { speakReview } from '@/src/composition/explain';
+import { reviewerOf, type Review } from '@/src/composition/review';
+import { sentenceById } from '@/src/data/sentences';
+import { wordIdsIn, wordsCounted } from '@/src/data/sentenceWords';
+import { useClip, usePreload, usePromptAudio } from '@/src/hooks/useClip';
+import { useCompact } from '@/src/hooks/useCompact';
+import { useAppDispatch } from '@/src/hooks/useStore';
+import { useTypedAnswer } from '@/src/hooks/useTypedAnswer';
+import { reviewOptionsOf } from '@/src/session/reviewOptions';
+import { overruled } from '@/src/store/studySlice';
+import { ModeFrame, type SentenceModeProps } from '../ModeFrame';
+import { KeyboardHint } from './KeyboardHint';
+import { SentenceEntry } from './SentenceEntry';
+import { SentencePrompt } from './SentencePrompt';
+import { SentenceVerdict } from './SentenceVerdict';
+
+export function CompositionMode(props: SentenceModeProps): ReactNode {
+  const { session, turn, sentence, script } = props;
+  const { setup, list, index } = session;
+  const byEar = setup.task === 'listen';
+  const dispatch = useAppDispatch();
+  const { compact, onLayout } = useCompact();
+  const [isHintOpen, setHintOpen] = useState(false);
+  const clip = useClip(byEar ? sentence.audioFile : '');
+  usePreload(byEar ? sentenceById(session.itemIds[index + 1] ?? '')?.audioFile : undefined);
+  usePromptAudio(byEar ? sentence.audioFile : undefined, turn.key);
+
+  const review = useMemo(
+    () => reviewerOf(sentence, reviewOptionsOf({ setup, list }, script)),
+    [sentence, setup, list, script],
+  );
+  const typing = useTypedAnswer(turn, review, ({ grade }) => wordsCounted(grade, list));
+  const { attempt, refused, isRetry } = typing;
+
+  function submit(text: string): Review | undefined {
+    const result = typing.submit(text);
+    setHintOpen(result?.needsKeyboard === true);
+    if (result && byEar && text === '') clip.play();
+    return result;
+  }
+
+  const isOverruled = turn.answer?.overruled === true;
+  const verdict = attempt && {
+    isCorrect: isOverruled || attempt.grade.verdict === 'correct',
+    isRetry: isRetry && !isOverruled,
+    gaveUp: attempt.input === '',
+  };
+  const canOverrule =
+    !byEar &&
+    attempt?.grade.verdict === 'wrong' &&
+    turn.answer?.outcome === 'wrong' &&
+    attempt.input === turn.answer.input;
+  const overrule = (): void =>
+    void dispatch(overruled({ index, wordIds: wordIdsIn(attempt?.grade.wording ?? [], list) }));
+  return (
+    <ModeFrame
+      session={session}
+      compact={compact}
+      onLayout={onLayout}
+      corner={
+        <IconButton
+          quiet={compact}
+          label="Chinese keyboard help"
+          aria-expanded={isHintOpen}
+          icon="help-circle-outline"
+          onPress={() => setHintOpen(!isHintOpen)}
+        />
+      }
+      announcement={
+        refused?.refusal ??
+        (attempt && verdict && `${verdictName(verdict)}. ${isOverruled ? '' : speakReview(attempt.grade)}`)
+      }
+      footer={
+        <SentenceEntry
+          {...props}
+          typing={typing}
+          onSubmit={submit}
+          clip={byEar ? clip : undefined}
+          compact={compact}
+        />
+      }
+    >
+      {isHintOpen && <KeyboardHint onClose={() => setHintOpen(false)} />}
+      {attempt && verdict ? (
+        <SentenceVerdict
+          {...props}
+          attempt={attempt}
+          verdict={verdict}
+          clip={byEar ? clip : undefined}
+          compact={compact}
+          onOverrule={canOverrule ? overrule : undefined}
+        />
+      ) : (
+        <SentencePrompt {...props} clip={byEar ? clip : undefined} compact={compact} />
+      )}
+    </ModeFrame>
+  );
+}

@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/src/components/Button';
+import { DiffView } from '@/src/components/DiffView';
+import { AudioNote, PlayButtons } from '@/src/components/PlayButtons';
+import { layout, Row, Rule } from '@/src/components/Surface';
+import { ScriptContext, Txt } from '@/src/components/Txt';
+import { VerdictLabel, type VerdictFacts } from '@/src/components/VerdictLabel';
+import { slipsOf } from '@/src/composition/explain';
+import { plainCells, type Review } from '@/src/composition/review';
+import type { Token } from '@/src/composition/sentence';
+import { audioOfToken } from '@/src/data/sentenceWords';
+import { playClip } from '@/src/device/audio';
+import type { ClipControls } from '@/src/hooks/useClip';
+import { useTurnState } from '@/src/hooks/useTurnState';
+import type { Attempt } from '@/src/hooks/useTypedAnswer';
+import { regionOf } from '@/src/session/course';
+import type { SentenceModeProps } from '../ModeFrame';
+import { PromptCard } from '../PromptCard';
+import { OtherWordings } from './OtherWordings';
+import { WordPeek } from './WordPeek';
+
+interface SentenceVerdictProps extends SentenceModeProps {
+  attempt: Attempt<Review>;
+  verdict: VerdictFacts;
+  /** Given in Listen. */
+  clip: ClipControls | undefined;
+  compact: boolean;
+  onOverrule: (() => void) | undefined;
+}
+
+export function SentenceVerdict({
+  session: { list },
+  turn,
+  sentence,
+  attempt,
+  verdict,
+  clip,
+  compact,
+  onOverrule,
+}: SentenceVerdictProps): ReactNode {
+  const review = attempt.grade;
+  const { wording, script } = review;
+  const [chosen, setChosen] = useTurnState<Token | undefined>(turn.key, undefined);
+  const isOverruled = turn.answer?.overruled === true;
+  const cells =
+    verdict.gaveUp || isOverruled ? plainCells(wording, { script, region: regionOf(list) }) : review.cells;
+  const lines = isOverruled
+    ? ['Counted as right, on your word. Above is the nearest wording that the app knows.']
+    : [...slipsOf(review).map(({ text }) => text), ...review.notes];
+
+  function choose(token: Token): void {
+    setChosen(token);
+    playClip(audioOfToken(token, list));
+  }
+
+  return (
+    <ScriptContext value={script}>
+      <PromptCard compact={compact}>
+        <Row wrap>
+          <View style={layout.share}>
+            <VerdictLabel {...verdict} />
+          </View>
+          {clip && <PlayButtons withSlow label="Replay" clip={clip} />}
+        </Row>
+        <DiffView cells={cells} script={script} compact={compact} chosen={chosen} onChoose={choose} />
+        {chosen && <WordPeek token={chosen} list={list} script={script} />}
+        {lines.length > 0 && (
+          <View testID="explanation">
+            {lines.map((line, at) => (
+              <Txt key={at} variant={compact ? 'small' : 'body'}>
+                {line}
+              </Txt>
+            ))}
+          </View>
+        )}
+        <Rule />
+        <Txt soft centred>
+          {sentence.english}
+        </Txt>
+        {clip && <AudioNote clip={clip} voice={sentence.voice} />}
+        {onOverrule && <Button label="Mine is right too" onPress={onOverrule} />}
+        {!clip && (
+          <OtherWordings wordings={sentence.wordings.filter((each) => each !== wording)} script={script} />
+        )}
+      </PromptCard>
+    </ScriptContext>
+  );
+}

@@ -1,0 +1,12 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { Mode } from '@/src/session/session';
+
+export type TabRoutes = { Home: undefined; WordLists: undefined; Settings: undefined };
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Setup: { mode: Mode };
+  Session: undefined;
+  WordDetail: { wordId: string };
+  Credits: undefined;
+};

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { outcomeColours, type Outcome } from '@/constants/theme';
+import { layout, Row } from '@/src/components/Surface';
+import { Txt } from '@/src/components/Txt';
+
+interface StatProps {
+  label: string;
+  value: number;
+  outcome?: Outcome;
+}
+
+export function Stat({ label, value, outcome = 'plain' }: StatProps): ReactNode {
+  return (
+    <View accessible testID={`stat-${label}`} style={styles.stat}>
+      <Txt variant="title" colour={outcomeColours[outcome].text}>
+        {value}
+      </Txt>
+      <Txt variant="label">{label}</Txt>
+    </View>
+  );
+}
+
+export function StatLine({ label, value }: StatProps): ReactNode {
+  return (
+    <Row accessible testID="stat-line">
+      <Txt style={layout.fill}>{label}</Txt>
+      <Txt variant="strong">{value}</Txt>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  stat: { flexGrow: 1, alignItems: 'center' },
+});

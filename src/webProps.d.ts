@@ -1,0 +1,21 @@
+import 'react-native';
+
+// Props that react-native-web passes to the DOM, and that phones ignore.
+declare module 'react-native' {
+  interface TextProps {
+    lang?: string;
+  }
+  interface TextInputProps {
+    lang?: string;
+  }
+  interface ViewProps {
+    onMouseDown?: (event: { target: { tagName?: string }; preventDefault(): void }) => void;
+  }
+  interface TextInputKeyPressEventData {
+    repeat?: boolean;
+    isComposing?: boolean;
+  }
+  interface TextInput {
+    selectionEnd?: number;
+  }
+}
