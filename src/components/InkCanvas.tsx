@@ -17,16 +17,17 @@ function strokeGesture(
   onMove: (points: Stroke) => void,
   onStroke: (stroke: Stroke) => void,
 ): ReturnType<typeof Gesture.Pan> {
-  let points: Point[] = [];
+  // The worklets plugin gives each callback its own copy of a plain variable, so the points live in an object.
+  const path: { points: Point[] } = { points: [] };
   return Gesture.Pan()
     .runOnJS(true)
     .minDistance(0)
     .maxPointers(1)
-    .onBegin(({ x, y }) => onMove((points = [[x, y]])))
-    .onUpdate(({ x, y }) => onMove((points = [...points, [x, y]])))
+    .onBegin(({ x, y }) => onMove((path.points = [[x, y]])))
+    .onUpdate(({ x, y }) => onMove((path.points = [...path.points, [x, y]])))
     .onFinalize(({ x, y }) => {
-      if (points.length > 0) onStroke([...points, [x, y]]);
-      onMove((points = []));
+      if (path.points.length > 0) onStroke([...path.points, [x, y]]);
+      onMove((path.points = []));
     });
 }
 

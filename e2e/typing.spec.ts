@@ -1,0 +1,102 @@
+import { courseSentenceIds, sentenceById } from '../src/data/sentences';
+import { textOf } from '../src/composition/sentence';
+import { button, enter, expect, pause, resume, storedSession, test } from './app';
+
+test('a double Enter skips no verdict, a retype is not counted, and a reload resumes', async ({
+  page,
+}, info) => {
+  await resume(page, 'basic', ['你好', '老师']);
+  await page.getByRole('textbox').fill('ni2hao3');
+  await page.getByRole('textbox').evaluate((field) => {
+    for (let press = 0; press < 2; press++)
+      field.dispatchEvent(new KeyboardEvent('keydown', { key: 'Enter', bubbles: true }));
+  });
+  await expect(page.getByTestId('verdict')).toHaveText('Not quite');
+  await page.screenshot({ path: info.outputPath('verdict.png') });
+  await enter(page, 'ni3hao3');
+  await expect(page.getByTestId('verdict')).toHaveText('Fixed');
+  await pause(page);
+  await page.keyboard.press('Enter');
+  await expect(page.getByText('2 / 2')).toBeVisible();
+  await page.reload();
+  await enter(page, 'lao3shi1');
+  await pause(page);
+  await page.keyboard.press('Enter');
+  await expect(page.getByTestId('stat-Wrong')).toContainText('1');
+  await expect(page.getByText('You typed tone 2 for tone 3')).toBeVisible();
+  await page.screenshot({ path: info.outputPath('summary.png') });
+  await button(page, 'Mark the correct ones learned').click();
+  await button(page, 'Home').click();
+  await expect(page.getByText('1 of 300 learned')).toBeVisible();
+  await page.screenshot({ path: info.outputPath('home.png') });
+});
+
+test('above a small keyboard the tone row works and everything still shows', async ({ page }, info) => {
+  await page.setViewportSize({ width: 360, height: 340 });
+  await resume(page, 'basic', ['你好']);
+  await page.getByRole('textbox').fill('ni');
+  for (const tone of ['Tone 4', 'Tone 2']) await button(page, tone).click();
+  await page.keyboard.type('hao3');
+  await expect(page.getByRole('textbox')).toHaveValue('ni2hao3');
+  await expect(page.getByTestId('field-note')).toHaveText('ní hǎo');
+  await page.keyboard.press('Enter');
+  await page.screenshot({ path: info.outputPath('compact.png') });
+  for (const id of ['hanzi', 'syllable-tone', 'explanation', 'tone-row'])
+    await expect(page.getByTestId(id)).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('textbox')).toBeFocused();
+});
+
+test('with the meaning hidden, another word’s reading is asked again', async ({ page }) => {
+  await resume(page, 'basic', ['好'], { showTranslation: false });
+  await enter(page, 'hao4');
+  await expect(page.getByTestId('card')).toContainText('Type the reading for this meaning.');
+  expect((await storedSession(page)).answers).toEqual([]);
+});
+
+test('Composition takes input-method text, shows the slip and can be overruled', async ({ page }, info) => {
+  const id = courseSentenceIds('hsk1', 'write').find((each) =>
+    textOf(sentenceById(each).wordings[0], 'simplified').match(/^.+在.../),
+  );
+  const typed = textOf(sentenceById(id).wordings[0], 'simplified').replace('在', '再');
+  await resume(page, 'composition', [id]);
+  await expect(page.getByRole('textbox')).toBeFocused();
+  const ime = await page.context().newCDPSession(page);
+  await ime.send('Input.imeSetComposition', { text: 'wo', selectionStart: 2, selectionEnd: 2 });
+  await ime.send('Input.dispatchKeyEvent', { type: 'rawKeyDown', key: 'Enter', windowsVirtualKeyCode: 229 });
+  await expect(page.getByTestId('field-note')).toHaveCount(0);
+  await ime.send('Input.insertText', { text: typed });
+  await page.keyboard.press('Enter');
+  await expect(page.getByTestId('slip-sameSound')).toContainText('再');
+  await page.screenshot({ path: info.outputPath('composition.png') });
+  await page.getByTestId('slip-sameSound').click();
+  await expect(page.getByTestId('word-peek')).toContainText('在');
+  await button(page, 'Mine is right too').click();
+  await expect(page.getByTestId('verdict')).toHaveText('Correct');
+});
+
+test('Listen does not count letters, and opens the keyboard hint', async ({ page }, info) => {
+  const [id] = courseSentenceIds('hsk1', 'listen');
+  await resume(page, 'composition', [id], { task: 'listen', showTranslation: false });
+  await enter(page, 'ni hao');
+  await expect(page.getByText('Add a Chinese keyboard')).toBeVisible();
+  await page.screenshot({ path: info.outputPath('listen.png') });
+  await enter(page, textOf(sentenceById(id).wordings[0], 'traditional'));
+  await expect(page.getByTestId('verdict')).toHaveText('Correct');
+});
+
+test('Handwriting recognises a drawn character', async ({ page }, info) => {
+  await resume(page, 'handwriting', ['十']);
+  const { x, y } = await page.getByRole('img', { name: 'Writing area' }).boundingBox();
+  for (const [fromX, fromY, toX, toY] of [
+    [40, 150, 280, 145],
+    [160, 30, 160, 290],
+  ]) {
+    await page.mouse.move(x + fromX, y + fromY);
+    await page.mouse.down();
+    await page.mouse.move(x + toX, y + toY, { steps: 8 });
+    await page.mouse.up();
+  }
+  await page.screenshot({ path: info.outputPath('handwriting.png') });
+  await button(page, 'Check').click();
+  await expect(page.getByTestId('verdict')).toHaveText('Correct');
+});

@@ -1,0 +1,23 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './scripts/chromium';
+
+const PORT = 4173;
+
+export default defineConfig({
+  testDir: 'e2e',
+  timeout: 120_000,
+  expect: { timeout: 10_000 },
+  fullyParallel: true,
+  reporter: 'list',
+  use: {
+    baseURL: `http://127.0.0.1:${PORT}`,
+    viewport: { width: 390, height: 780 },
+    actionTimeout: 10_000,
+    launchOptions: { executablePath: findChromium() },
+  },
+  webServer: {
+    command: `npx tsx scripts/serve.ts ${PORT}`,
+    port: PORT,
+    reuseExistingServer: !process.env.CI,
+  },
+});
