@@ -73,9 +73,7 @@ export function PinyinEntry({ turn, typing, onSubmit, clip, guide, compact }: Pi
           ref={field}
           label="Pinyin"
           lang="en"
-          placeholder={
-            guide ?? (toneInput === 'numbers' ? 'Pinyin, with tone digits' : 'Pinyin, with tone marks')
-          }
+          placeholder={guide ?? 'Pinyin, with tones'}
           value={text}
           selection={selection}
           onChangeText={(typed) => type({ text: typed })}
