@@ -1,6 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 import { catalogue } from '../src/data/catalogue';
-import { DEFAULT_SETTINGS, defaultSetup } from '../src/session/settings';
+import { sampleSession, sessionRecord } from '../tests/sampleSession';
 
 export { expect };
 
@@ -38,22 +38,11 @@ export const pause = (page) => page.waitForTimeout(330);
 
 /** Resumes a stored session of chosen items from Home. */
 export async function resume(page, mode, itemIds, setup = {}) {
-  const session = {
-    id: 's',
-    setup: { ...defaultSetup(mode, DEFAULT_SETTINGS), ...setup },
-    list: 'HSK',
-    itemIds,
-    index: 0,
-    answers: [],
-    startedAt: 1,
-    status: 'active',
-    isReview: false,
-  };
   await page.addInitScript(
     (record) => {
       if (!localStorage['ctp/session']) localStorage['ctp/session'] = record;
     },
-    JSON.stringify({ version: 1, journal: [], session, places: {}, closedSessions: [] }),
+    sessionRecord(sampleSession(mode, itemIds, setup)),
   );
   await page.goto('/');
   await button(page, /^Continue/).click();

@@ -2,7 +2,6 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 import type { KeyValueStorage } from '../src/device/storage';
 import { countedCorrect, progressIn, UNTOUCHED, type WordProgress } from '../src/session/progress';
 import type { Answer, Session } from '../src/session/session';
-import { DEFAULT_SETTINGS, defaultSetup } from '../src/session/settings';
 import { ANSWER_LOG_CAP } from '../src/store/persistence/answerLog';
 import type { LoggedSession } from '../src/store/persistence/format';
 import { persist } from '../src/store/persistence/persistence';
@@ -17,6 +16,7 @@ import {
   wordsChanged,
 } from '../src/store/studySlice';
 import sampleV1 from './fixtures/storage-v1.json';
+import { sampleSession } from './sampleSession';
 
 type Contents = Record<string, string>;
 const [SESSION, PROGRESS, LOG, SETTINGS] = [
@@ -58,18 +58,7 @@ class MemoryStorage implements KeyValueStorage {
 }
 
 function sessionOf(id: string, itemIds = WORDS): Session {
-  const setup = defaultSetup('basic', DEFAULT_SETTINGS);
-  return {
-    id,
-    setup,
-    list: 'HSK',
-    itemIds,
-    index: 0,
-    answers: [],
-    startedAt: 1,
-    status: 'active',
-    isReview: false,
-  };
+  return { ...sampleSession('basic', itemIds), id };
 }
 
 function createApp(storage: MemoryStorage) {

@@ -1,5 +1,5 @@
 import generated from '../../assets/generated/sentences.json';
-import type { Region, Sentence, SentenceTask, Token, Wording } from '../composition/sentence';
+import { textOf, type Region, type Sentence, type SentenceTask, type Token } from '../composition/sentence';
 import type { Voice } from '../pinyin/word';
 import type { CourseId } from '../session/course';
 
@@ -38,10 +38,6 @@ function tokenOf(code: string): Token {
   return token;
 }
 
-function textOf(wording: Wording): string {
-  return wording.map(({ hanzi }) => hanzi).join('');
-}
-
 function expandWordings(field: string): string[] {
   const [model = '', ...abbreviated] = field.split(' ');
   const wordings = [model];
@@ -58,11 +54,11 @@ function decode(id: string, record: StoredSentence): Sentence {
   const [codes = '', english = '', audioFile, voice, sharesWith] = record.split('\t');
   const [model = [], ...others] = expandWordings(codes).map((wording) => wording.split('').map(tokenOf));
   const shared = (sharesWith && sentenceById(sharesWith)?.wordings) || [];
-  const modelText = textOf(model);
+  const modelText = textOf(model, 'simplified');
   return {
     id,
     english,
-    wordings: [model, ...others, ...shared.filter((wording) => textOf(wording) !== modelText)],
+    wordings: [model, ...others, ...shared.filter((wording) => textOf(wording, 'simplified') !== modelText)],
     ...(audioFile ? { audioFile, voice: voice as Voice } : {}),
   };
 }

@@ -1,0 +1,23 @@
+import type { Mode, Session, Setup } from '../src/session/session';
+import { DEFAULT_SETTINGS, defaultSetup } from '../src/session/settings';
+import { FORMAT_VERSION, sessionFormat } from '../src/store/persistence/format';
+
+/** A session of chosen items that has only just started. */
+export function sampleSession(mode: Mode, itemIds: string[], setup: Partial<Setup> = {}): Session {
+  return {
+    id: 'sample',
+    setup: { ...defaultSetup(mode, DEFAULT_SETTINGS), ...setup },
+    list: 'HSK',
+    itemIds,
+    index: 0,
+    answers: [],
+    startedAt: 1,
+    status: 'active',
+    isReview: false,
+  };
+}
+
+/** The text that storage holds under the session's key while it is open. */
+export function sessionRecord(session: Session): string {
+  return JSON.stringify({ version: FORMAT_VERSION, ...sessionFormat.empty, session });
+}
