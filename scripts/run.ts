@@ -11,8 +11,12 @@ export function run(command: string, env: Record<string, string> = {}): void {
   if (status !== 0) process.exit(status ?? 1);
 }
 
-export function exportApp(platform: string, env: Record<string, string> = {}): void {
+export function exportApp(
+  platform: string,
+  env: Record<string, string> = {},
+  folder = `dist/${platform}`,
+): void {
   // Expo's bytecode compiler is built for x64 and macOS only.
   const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ' --no-bytecode' : '';
-  run(`npx expo export --platform ${platform} --output-dir dist/${platform}${bytecode}`, env);
+  run(`npx expo export --platform ${platform} --output-dir ${folder}${bytecode}`, env);
 }

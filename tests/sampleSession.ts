@@ -1,6 +1,6 @@
 import type { Mode, Session, Setup } from '../src/session/session';
 import { DEFAULT_SETTINGS, defaultSetup } from '../src/session/settings';
-import { FORMAT_VERSION, sessionFormat } from '../src/store/persistence/format';
+import { sessionFormat, textOfRecord } from '../src/store/persistence/format';
 
 /** A session of chosen items that has only just started. */
 export function sampleSession(mode: Mode, itemIds: string[], setup: Partial<Setup> = {}): Session {
@@ -19,5 +19,5 @@ export function sampleSession(mode: Mode, itemIds: string[], setup: Partial<Setu
 
 /** The text that storage holds under the session's key while it is open. */
 export function sessionRecord(session: Session): string {
-  return JSON.stringify({ version: FORMAT_VERSION, ...sessionFormat.empty, session });
+  return textOfRecord(sessionFormat, { ...sessionFormat.empty, session });
 }

@@ -24,6 +24,10 @@ export interface RecordFormat<Value> {
   salvage?(text: string): Record<string, unknown>;
 }
 
+export function textOfRecord<Value>(format: RecordFormat<Value>, value: Value): string {
+  return JSON.stringify({ version: FORMAT_VERSION, ...format.encode(value) });
+}
+
 function soundValue<Value>(
   schema: v.GenericSchema<unknown, Value>,
   stored: unknown,

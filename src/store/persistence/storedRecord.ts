@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '../../device/storage';
 import type { Trouble } from '../storageSlice';
-import { FORMAT_VERSION, type RecordFormat } from './format';
+import { FORMAT_VERSION, textOfRecord, type RecordFormat } from './format';
 
 async function tryTwice<Result>(action: () => Promise<Result>): Promise<Result> {
   try {
@@ -56,12 +56,12 @@ export class StoredRecord<Value> {
   }
 
   async write(value: Value): Promise<void> {
-    const { key, encode } = this.format;
+    const { key } = this.format;
     if (!this.isWritable) throw new Error(`${key} must not be overwritten`);
     const damaged = this.trouble === 'damaged' && this.text;
     if (damaged) await tryTwice(() => this.storage.setItem(`${key}.damaged.${Date.now()}`, damaged));
     this.trouble = undefined;
-    const text = JSON.stringify({ version: FORMAT_VERSION, ...encode(value) });
+    const text = textOfRecord(this.format, value);
     await tryTwice(() => this.storage.setItem(key, text));
     this.text = text;
     this.value = value;
