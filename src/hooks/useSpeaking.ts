@@ -1,16 +1,14 @@
 import { useAudioRecorder } from 'expo-audio';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { stopAudio } from '@/src/device/audio';
-import {
-  askForMicrophone,
-  startListening,
-  WAV_RECORDING,
-  type FinishListening,
-} from '@/src/device/microphone';
+import { askForMicrophone, startListening, WAV_RECORDING, type Listening } from '@/src/device/microphone';
 import { MANDARIN, speechRecogniser } from '@/src/device/speechRecogniser';
 import { useAsync } from './useAsync';
+import { useTurnState } from './useTurnState';
 
 export type SpeakingStatus = 'checking' | 'denied' | 'unavailable' | 'ready' | 'listening' | 'recognising';
+
+type Activity = 'listening' | 'recognising' | 'unavailable' | undefined;
 
 export interface Speaking {
   status: SpeakingStatus;
@@ -25,13 +23,20 @@ async function checkDevice(): Promise<'denied' | 'unavailable' | 'ready'> {
   return (await speechRecogniser.isAvailable(MANDARIN)) ? 'ready' : 'unavailable';
 }
 
-export function useSpeaking(): Speaking {
+export function useSpeaking(turnKey: string): Speaking {
   const recorder = useAudioRecorder(WAV_RECORDING);
   const [device, recheck] = useAsync(checkDevice);
-  const [activity, setActivity] = useState<'listening' | 'recognising' | 'unavailable'>();
-  const finish = useRef<FinishListening>(undefined);
+  const [activity, setActivity] = useTurnState<Activity>(turnKey, undefined);
+  const listening = useRef<Listening>(undefined);
 
-  useEffect(() => () => void finish.current?.('discard').catch(() => undefined), []);
+  // What was said for one item must not be graded once the learner has skipped it or left.
+  useEffect(
+    () => () => {
+      listening.current?.cancel();
+      listening.current = undefined;
+    },
+    [turnKey],
+  );
 
   return {
     status: activity ?? device ?? 'checking',
@@ -40,17 +45,18 @@ export function useSpeaking(): Speaking {
       recheck();
     },
     hold() {
-      if (finish.current || activity) return;
+      if (listening.current) return;
       stopAudio();
-      finish.current = startListening(recorder);
+      listening.current = startListening(recorder);
       setActivity('listening');
     },
     async release() {
-      const finishing = finish.current?.('recognise');
-      finish.current = undefined;
-      if (!finishing) return undefined;
+      const held = listening.current;
+      if (!held || activity === 'recognising') return undefined;
       setActivity('recognising');
-      const result = await finishing.catch(() => ({ transcript: '' }));
+      const result = await held.finish();
+      if (listening.current !== held) return undefined;
+      listening.current = undefined;
       setActivity(result === 'unavailable' ? result : undefined);
       return result === 'unavailable' ? undefined : result.transcript;
     },

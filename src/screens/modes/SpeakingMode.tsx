@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { Button } from '@/src/components/Button';
 import { Notice } from '@/src/components/Notice';
 import { AudioNote, PlayButtons } from '@/src/components/PlayButtons';
@@ -53,7 +53,7 @@ function SpeakingMode({
   voice,
   wordId,
 }: SpeakingModeProps): ReactNode {
-  const { status, hold, release, checkAgain } = useSpeaking();
+  const { status, hold, release, checkAgain } = useSpeaking(turn.key);
   const [note, setNote] = useTurnState(turn.key, '');
   const clip = useClip(audioFile);
   const grade = turn.answer && gradeSpeech(turn.answer.input, spoken);
@@ -83,6 +83,7 @@ function SpeakingMode({
                 kind="primary"
                 icon="mic"
                 label={BUTTON_LABELS[status]}
+                accessibilityHint="Double-tap and hold while you speak."
                 onPressIn={hold}
                 onPressOut={finish}
               />
@@ -98,7 +99,10 @@ function SpeakingMode({
           icon="mic-off-outline"
           title="Speech recognition for Chinese isn't available on this device"
           text="The app uses only a recogniser that runs on the device itself, so that your voice never leaves it. You can still listen, repeat and skip."
-        />
+        >
+          {/* A phone can be given the Mandarin pack, but a browser never has a recogniser. */}
+          {Platform.OS !== 'web' && <Button kind="quiet" label="Check again" onPress={checkAgain} />}
+        </Notice>
       )}
       <PromptCard>
         {verdict ? <VerdictLabel {...verdict} /> : <Txt variant="label">Say this aloud</Txt>}
