@@ -7,13 +7,16 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 
 export type ModelResult = HandwritingRecogniser | 'offline' | 'failed';
 
-/** Tries once to get the recogniser, fetching its templates if this is the first use. */
+/**
+ * Tries once to get the recogniser, fetching its templates if this is the first use. It tries even with no
+ * connection, since they may come from the app's own files or from a server on this computer.
+ */
 export async function loadRecogniser(): Promise<ModelResult> {
   try {
-    if (!(await modelStore.isReady()) && (await NetInfo.refresh()).isConnected === false) return 'offline';
     return createRecogniser(await modelStore.read());
   } catch {
     await modelStore.discard().catch(() => undefined);
-    return 'failed';
+    const connection = await NetInfo.refresh().catch(() => undefined);
+    return connection?.isConnected === false ? 'offline' : 'failed';
   }
 }

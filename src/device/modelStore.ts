@@ -8,16 +8,25 @@ const asset = (): Asset => Asset.fromModule(templates);
 const isRemote = (): boolean => /^https?:/.test(asset().uri);
 const keptCopy = (): File => new File(Paths.document, `handwriting-${asset().hash}.bin`);
 
+/** Even an installed app's own copy can fail to load, as when Android has no room to unpack it. */
+let hasFailed = false;
+
+async function fetchTemplates(): Promise<Uint8Array> {
+  const { localUri, uri } = await asset().downloadAsync();
+  const bytes = await new File(localUri ?? uri).bytes();
+  if (isRemote()) keptCopy().write(bytes);
+  return bytes;
+}
+
 export const modelStore: ModelStore = {
-  isReady: async () => !isRemote() || keptCopy().exists,
+  isReady: async () => !hasFailed && (!isRemote() || keptCopy().exists),
   async read() {
-    if (keptCopy().exists) return keptCopy().bytes();
-    const { localUri, uri } = await asset().downloadAsync();
-    const bytes = await new File(localUri ?? uri).bytes();
-    if (isRemote()) keptCopy().write(bytes);
+    const bytes = await (keptCopy().exists ? keptCopy().bytes() : fetchTemplates());
+    hasFailed = false;
     return bytes;
   },
   async discard() {
+    hasFailed = true;
     if (keptCopy().exists) keptCopy().delete();
   },
 };
