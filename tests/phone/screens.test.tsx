@@ -1,0 +1,153 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { catalogue } from '@/src/data/catalogue';
+import { wordById } from '@/src/data/words';
+import { courseName } from '@/src/session/course';
+import { DEFAULT_SETTINGS, type Settings } from '@/src/session/settings';
+import {
+  clipOf,
+  control,
+  FIRST,
+  openApp,
+  stored,
+  storedSession,
+  tap,
+  tileNamed,
+  type,
+  wait,
+} from './support/learner';
+import { phone } from './support/standIns';
+
+const COURSE = catalogue.courses[0]!;
+const LAST_COURSE = catalogue.courses.at(-1)!;
+
+const settings = (): Promise<Settings> => stored('ctp/settings');
+// The tab bar's buttons have no tab role on iOS.
+const openTab = async (name: string): Promise<void> => {
+  fireEvent.press(screen.getAllByText(name).at(-1)!);
+  await wait();
+};
+const firstRow = (): ReturnType<typeof within> => within(screen.getAllByTestId('word-row')[0]!);
+
+async function openFirstWord(): Promise<void> {
+  await openTab('Word Lists');
+  fireEvent.press(firstRow().getByText(FIRST.hanzi));
+  await wait();
+}
+
+test('Home starts with nothing learned, and the picker changes the course', async () => {
+  await openApp();
+  expect(screen.getByText(`0 of ${COURSE.wordIds.length} learned`)).toBeOnTheScreen();
+
+  await tap(`${courseName(COURSE)}, change course`);
+  expect(screen.getAllByRole('radio')).toHaveLength(catalogue.courses.length);
+  await tap(new RegExp(`^${courseName(LAST_COURSE)}`), 'radio');
+  expect(screen.queryByText('Choose a course')).toBeNull();
+  expect(screen.getByText(`0 of ${LAST_COURSE.wordIds.length} learned`)).toBeOnTheScreen();
+  expect((await settings()).course).toBe(LAST_COURSE.id);
+});
+
+test('Word Lists finds a word far down the list, and its star puts it in Favourites', async () => {
+  const word = wordById(COURSE.wordIds.at(-1)!)!;
+  await openApp();
+  await openTab('Word Lists');
+  expect(firstRow().getByText(FIRST.meaning)).toBeOnTheScreen();
+  expect(screen.queryByText(word.hanzi)).toBeNull();
+
+  await type('Search all words', 'zzzzqq');
+  expect(screen.getByText('No word matches.')).toBeOnTheScreen();
+  await type('Search all words', word.hanzi);
+  fireEvent.press(firstRow().getByRole('checkbox', { name: `Star ${word.hanzi}` }));
+
+  await tap('Favourites', 'radio');
+  expect(screen.getAllByTestId('word-row')).toHaveLength(1);
+  await tap(`Star ${word.hanzi}`, 'checkbox');
+  expect(screen.getByText('Nothing is in Favourites yet.')).toBeOnTheScreen();
+});
+
+test('Word Detail plays the word and marks it learned, until progress is reset', async () => {
+  await openApp();
+  await openFirstWord();
+  expect(screen.getByRole('heading', { name: 'Word Detail' })).toBeOnTheScreen();
+  expect(screen.getAllByText(FIRST.traditional)).not.toHaveLength(0);
+  await tap('Play audio');
+  expect(phone.played).toEqual([clipOf(FIRST)]);
+  await tap('Learned', 'radio');
+  await tap('Star this word', 'checkbox');
+  await tap('Back');
+
+  await openTab('Settings');
+  await tap('Reset progress');
+  await tap('Cancel');
+  await openTab('Home');
+  expect(screen.getByText(`1 of ${COURSE.wordIds.length} learned`)).toBeOnTheScreen();
+
+  await openTab('Settings');
+  await tap('Reset progress');
+  await tap('Reset everything');
+  await screen.unmountAsync();
+  await openApp();
+  expect(screen.getByText(`0 of ${COURSE.wordIds.length} learned`)).toBeOnTheScreen();
+  await openFirstWord();
+  expect(control('New', 'radio')).toBeChecked();
+  expect(control('Star this word', 'checkbox')).not.toBeChecked();
+});
+
+test('each control in Settings changes its own stored setting', async () => {
+  await openApp();
+  await openTab('Settings');
+  let expected = DEFAULT_SETTINGS;
+  async function expectChange(change: Partial<Settings>): Promise<void> {
+    expected = { ...expected, ...change };
+    expect(await settings()).toMatchObject(expected);
+  }
+
+  for (const [label, name] of [
+    ['Random order', 'random'],
+    ['Show pinyin', 'showPinyin'],
+    ['Show translation', 'showTranslation'],
+    ['Play audio automatically', 'autoplay'],
+  ] as const) {
+    fireEvent(screen.getByLabelText(label), 'valueChange', !expected[name]);
+    await wait();
+    await expectChange({ [name]: !expected[name] });
+  }
+  for (const [label, change] of [
+    ['Traditional', { script: 'traditional' }],
+    ['Simplified', { script: 'simplified' }],
+    ['By course', { script: null }],
+    [/^Marks/, { toneInput: 'marks' }],
+    [/^Numbers/, { toneInput: 'numbers' }],
+  ] as const) {
+    await tap(label, 'radio');
+    await expectChange(change);
+  }
+  await type('Number of words', '35');
+  await expectChange({ wordCount: 35 });
+  await tap('Fewer');
+  await expectChange({ wordCount: 30 });
+});
+
+test('Credits names the recordings’ licence, and goes back to Settings', async () => {
+  await openApp();
+  await openTab('Settings');
+  await tap('Credits and licences');
+  expect(screen.getByText(/audio-cmn, CC BY-SA/)).toBeOnTheScreen();
+  await tap('Back');
+  expect(control('Reset progress')).toBeOnTheScreen();
+});
+
+test('Setup refuses an empty filter and a bad count, then starts the chosen session', async () => {
+  await openApp();
+  await tap(tileNamed('Basic Practice'));
+  await tap('Checked only', 'radio');
+  expect(screen.getByText(/^No words match/)).toBeOnTheScreen();
+  expect(control('Start')).toBeDisabled();
+  await tap('All', 'radio');
+  await type('Number of words', '4');
+  expect(control('Start')).toBeDisabled();
+
+  await type('Number of words', '10');
+  await tap('Start');
+  expect(control('Basic Practice, 1 of 10', 'heading')).toBeOnTheScreen();
+  expect((await storedSession()).itemIds).toEqual(COURSE.wordIds.slice(0, 10));
+});

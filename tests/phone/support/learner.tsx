@@ -1,0 +1,86 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
+import path from 'node:path';
+import { AccessibilityInfo } from 'react-native';
+import { App } from '@/app/App';
+import { allWords } from '@/src/data/words';
+import type { Word } from '@/src/pinyin/word';
+import type { Answer, Mode, Session, Setup } from '@/src/session/session';
+import { sampleSession, sessionRecord } from '../../sampleSession';
+
+type Name = string | RegExp;
+
+/** The first words of the first course, whichever content was built. */
+export const [FIRST, SECOND] = allWords() as [Word, Word];
+
+/** Lets time pass on the fake clock. By default, longer than a double press or a step of the native side. */
+export async function wait(ms = 500): Promise<void> {
+  await act(() => jest.advanceTimersByTimeAsync(ms));
+}
+
+export async function openApp(): Promise<void> {
+  await renderAsync(<App />);
+  await wait();
+  await wait();
+}
+
+export function control(name: Name, role = 'button'): ReturnType<typeof screen.getByRole> {
+  return screen.getByRole(role, { name });
+}
+
+export async function tap(name: Name, role?: string): Promise<void> {
+  fireEvent.press(control(name, role));
+  await wait();
+}
+
+export async function type(label: string, text: string): Promise<void> {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await wait();
+}
+
+/** Types, and presses the keyboard's Go key. */
+export async function enter(label: string, text: string): Promise<void> {
+  await type(label, text);
+  fireEvent(screen.getByLabelText(label), 'submitEditing', { nativeEvent: { text } });
+  await wait();
+}
+
+/** Opens the app, and goes through a tile and Session Setup. */
+export async function startMode(tile: string, task?: string): Promise<void> {
+  await openApp();
+  await tap(tileNamed(tile));
+  if (task) await tap(task, 'radio');
+  await tap('Start');
+}
+
+export function tileNamed(name: string): RegExp {
+  return new RegExp(`^${name}`);
+}
+
+/** Opens the app with a session of chosen items stored, and continues it. */
+export async function resume(mode: Mode, itemIds: string[], setup?: Partial<Setup>): Promise<void> {
+  await AsyncStorage.setItem('ctp/session', sessionRecord(sampleSession(mode, itemIds, setup)));
+  await openApp();
+  await tap(/^Continue/);
+}
+
+export async function stored<Value>(key: string): Promise<Value> {
+  return JSON.parse((await AsyncStorage.getItem(key)) ?? '{}') as Value;
+}
+
+export async function storedSession(): Promise<Session> {
+  return (await stored<{ session: Session }>('ctp/session')).session;
+}
+
+export async function outcomes(): Promise<Answer['outcome'][]> {
+  return (await storedSession()).answers.map(({ outcome }) => outcome);
+}
+
+export function lastAnnouncement(): string | undefined {
+  return jest.mocked(AccessibilityInfo.announceForAccessibility).mock.lastCall?.[0];
+}
+
+/** A clip as the stand-in player notes it. */
+export function clipOf({ audioFile = '' }: { audioFile?: string }, rate = 1): { clip: string; rate: number } {
+  return { clip: path.parse(audioFile).name, rate };
+}
