@@ -30,6 +30,7 @@ export const sizes = {
   touch: 44,
   button: 48,
   icon: 22,
+  smallIcon: 14,
   bar: 6,
   /** On a wide window the screens sit in a column this wide. */
   column: 560,

@@ -3,6 +3,7 @@ import { Text } from 'react-native';
 import { toneColours, type textStyles } from '@/constants/theme';
 import { splitAsReading } from '@/src/pinyin/split';
 import type { Word } from '@/src/pinyin/word';
+import { textColour } from './textColour';
 import { Txt } from './Txt';
 
 interface PinyinTextProps {
@@ -16,7 +17,7 @@ export function PinyinText({ word, variant = 'heading', centred }: PinyinTextPro
   return (
     <Txt variant={variant} centred={centred}>
       {splitAsReading(word.pinyinMarked, word.pinyinNumbered).map(({ text, tone }, at) => (
-        <Text key={at} style={{ color: toneColours[tone] }}>
+        <Text key={at} style={textColour(toneColours[tone])}>
           {text}
         </Text>
       ))}

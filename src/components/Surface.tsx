@@ -45,7 +45,7 @@ export function Surface({ style, ...rest }: SurfaceProps): ReactNode {
 }
 
 export function tinted(outcome: Outcome): ViewStyle {
-  return { backgroundColor: outcomeColours[outcome].tint, borderColor: outcomeColours[outcome].border };
+  return styles[outcome];
 }
 
 interface RowProps extends ViewProps {
@@ -70,7 +70,12 @@ export const layout = StyleSheet.create({
 
 const outlined = { backgroundColor: colours.card, borderColor: colours.line, borderWidth: sizes.line };
 
+const tintOf = ({ tint, border }: (typeof outcomeColours)[Outcome]): ViewStyle => ({ backgroundColor: tint, borderColor: border });
+
 const styles = StyleSheet.create({
+  right: tintOf(outcomeColours.right),
+  wrong: tintOf(outcomeColours.wrong),
+  plain: tintOf(outcomeColours.plain),
   card: { ...outlined, borderRadius: radii.card, boxShadow: shadows.card, padding: space.lg, gap: space.md },
   surface: {
     ...outlined,

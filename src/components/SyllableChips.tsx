@@ -26,7 +26,7 @@ export function SyllableChips({ chips, compact }: SyllableChipsProps): ReactNode
             style={[styles.chip, compact && styles.compactChip, tinted(outcome)]}
           >
             <Row style={styles.line}>
-              <Icon name={status === 'right' ? 'checkmark' : 'close'} size={14} colour={colour} />
+              <Icon name={status === 'right' ? 'checkmark' : 'close'} small colour={colour} />
               <Txt
                 variant={compact ? 'strong' : 'heading'}
                 colour={colour}

@@ -1,7 +1,8 @@
 import { createContext, use, type ReactNode } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { colours, fonts, HANZI_LINE_HEIGHT, hanziSizes, textStyles } from '@/constants/theme';
 import type { Script } from '@/src/pinyin/word';
+import { textColour } from './textColour';
 
 /** The script whose font and language any hanzi below are given. */
 export const ScriptContext = createContext<Script>('simplified');
@@ -19,22 +20,13 @@ interface HanziProps extends TextProps {
 export function Hanzi({ size, colour, script, style, ...rest }: HanziProps): ReactNode {
   const inherited = use(ScriptContext);
   const shown = script ?? inherited;
-  const fontSize = size && hanziSizes[size];
   return (
     <Text
       lang={LANGUAGE_OF[shown]}
       accessibilityLanguage={LANGUAGE_OF[shown]}
       maxFontSizeMultiplier={size === 'hero' ? 1.2 : undefined}
       {...rest}
-      style={[
-        { fontFamily: fonts[shown] },
-        fontSize && {
-          fontSize,
-          lineHeight: Math.round(fontSize * HANZI_LINE_HEIGHT),
-          color: colour ?? colours.text,
-        },
-        style,
-      ]}
+      style={[styles[shown], size && [hanziStyles[size], textColour(colour ?? colours.text)], style]}
     />
   );
 }
@@ -60,7 +52,7 @@ export function Txt({
   return (
     <Text
       {...rest}
-      style={[textStyles[variant], { color, textAlign: centred ? 'center' : undefined }, style]}
+      style={[styles[variant], textColour(color), centred && styles.centred, style]}
     >
       {typeof children === 'string' && HANZI_RUN.test(children)
         ? children.split(HANZI_RUN).map((run, at) => (at % 2 === 1 ? <Hanzi key={at}>{run}</Hanzi> : run))
@@ -68,3 +60,19 @@ export function Txt({
     </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  ...textStyles,
+  centred: { textAlign: 'center' },
+  simplified: { fontFamily: fonts.simplified },
+  traditional: { fontFamily: fonts.traditional },
+});
+
+const hanziStyles = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(hanziSizes).map(([name, fontSize]): [string, TextStyle] => [
+      name,
+      { fontSize, lineHeight: Math.round(fontSize * HANZI_LINE_HEIGHT) },
+    ]),
+  ),
+);

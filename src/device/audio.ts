@@ -10,6 +10,7 @@ const players = new Map<string, ClipPlayer>();
 const failed = new Set<string>();
 const listeners = new Set<() => void>();
 let playing: ClipPlayer | undefined;
+let waiting: ReturnType<typeof setTimeout> | undefined;
 
 function discard(audioFile: string): void {
   if (playing === players.get(audioFile)) playing = undefined;
@@ -43,6 +44,7 @@ export function loadClip(audioFile: string): ClipPlayer | undefined {
 }
 
 export function stopAudio(): void {
+  clearTimeout(waiting);
   playing?.stop();
   playing = undefined;
 }
@@ -56,6 +58,12 @@ export function playClip(audioFile: string, isSlow = false): void {
   if (isClipMissing(audioFile)) return;
   playing = loadClip(audioFile);
   playing?.play(isSlow ? SLOW_RATE : 1);
+}
+
+/** Leaves the rest of this task, and the frame that follows a key press, to the screen. */
+export function playClipSoon(audioFile: string): void {
+  clearTimeout(waiting);
+  waiting = setTimeout(() => playClip(audioFile));
 }
 
 export function onClipsChange(listener: () => void): () => void {

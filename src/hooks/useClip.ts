@@ -1,12 +1,12 @@
 import { useEffect, useSyncExternalStore } from 'react';
-import { isClipMissing, loadClip, onClipsChange, playClip, stopAudio } from '@/src/device/audio';
+import { isClipMissing, loadClip, onClipsChange, playClip, playClipSoon, stopAudio } from '@/src/device/audio';
 import { useAppSelector } from './useStore';
 
 export interface ClipControls {
   isMissing: boolean;
   play(): void;
   playSlowly(): void;
-  /** Plays unless the learner has switched autoplay off. */
+  /** Plays once the verdict has been drawn, unless the learner has switched autoplay off. */
   autoplay(): void;
 }
 
@@ -19,7 +19,7 @@ export function useClip(audioFile = ''): ClipControls {
     isMissing,
     play: () => playClip(audioFile),
     playSlowly: () => playClip(audioFile, true),
-    autoplay: () => (isAutoplayOn ? playClip(audioFile) : undefined),
+    autoplay: () => (isAutoplayOn ? playClipSoon(audioFile) : undefined),
   };
 }
 

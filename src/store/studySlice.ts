@@ -39,8 +39,8 @@ const initialState: StudyState = {
 };
 
 /** Frozen objects are not walked by Immer, which matters with thousands of words. */
-function sealed({ base, recent }: LayeredProgress): LayeredProgress {
-  return Object.freeze({ base: Object.freeze(base), recent: Object.freeze(recent) });
+function sealed(progress: LayeredProgress): LayeredProgress {
+  return Object.freeze(progress);
 }
 
 function progressBefore(state: Draft<StudyState>): LayeredProgress {

@@ -1,5 +1,6 @@
 import { useRef, type ReactNode } from 'react';
 import { Platform, StyleSheet, type TextInput } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { sizes } from '@/constants/theme';
 import { AnswerField } from '@/src/components/AnswerField';
 import { Button } from '@/src/components/Button';
@@ -44,13 +45,14 @@ export function PinyinEntry({ turn, typing, onSubmit, clip, guide, compact }: Pi
     setEntry(entry);
   }
 
-  function edit(change: (state: FieldState) => FieldState): void {
+  // Keeps its identity, so that the tone row is not drawn again on every key.
+  const edit = useLatestCallback((change: (state: FieldState) => FieldState): void => {
     const caret = Math.min(text.length, field.current?.selectionEnd ?? reportedCaret.current);
     const edited = change({ text, caret });
     reportedCaret.current = edited.caret;
     type({ text: edited.text, selection: { start: edited.caret, end: edited.caret } });
     field.current?.focus();
-  }
+  });
 
   function submit(typed: string): void {
     const grade = onSubmit(typed);
