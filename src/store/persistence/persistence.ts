@@ -1,4 +1,5 @@
 import type { KeyValueStorage } from '../../device/storage';
+import { withStorageLock } from '../../device/storageLock';
 import { troubleFound } from '../storageSlice';
 import type { AppStore } from '../store';
 import { createSettingsSync } from './settingsSync';
@@ -28,7 +29,7 @@ export function persist(store: AppStore, storage: KeyValueStorage, onSaveFailed:
   }
 
   function sync(): Promise<void> {
-    if (!isWaiting) latest = latest.then(runRound).catch(onSaveFailed);
+    if (!isWaiting) latest = latest.then(() => withStorageLock(runRound)).catch(onSaveFailed);
     isWaiting = true;
     return latest;
   }
