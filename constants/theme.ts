@@ -34,7 +34,8 @@ export const sizes = {
   bar: 6,
   /** On a wide window the screens sit in a column this wide. */
   column: 560,
-  tabBar: 58,
+  /** Without its labels. */
+  tabBar: 44,
   /** Below this height, as above a small phone's keyboard, the practice screens turn compact. */
   compactHeight: 500,
   canvas: 320,

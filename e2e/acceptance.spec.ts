@@ -1,15 +1,26 @@
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { wordById } from '../src/data/words';
-import { button, enter, expect, expectHeard, pause, resume, storedSession, test } from './app';
+import {
+  button,
+  enter,
+  expect,
+  expectHeard,
+  needsExamLists,
+  pause,
+  radio,
+  resume,
+  storedSession,
+  tab,
+  test,
+} from './app';
 
-const tab = (page, name) => page.getByRole('tab', { name }).click();
-const radio = (page, name) => page.getByRole('radio', { name, exact: true });
+needsExamLists();
 
 test('1: a fresh install has nothing learned or starred', async ({ page }) => {
   await page.goto('/');
   await expect(page.getByText('0 of 300 learned')).toBeVisible();
-  await tab(page, 'Word Lists');
+  await tab(page, 'Word Lists').click();
   await expect(page.getByTestId('word-row').first()).toContainText('爱');
   await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(0);
 });
@@ -45,6 +56,7 @@ test('5: a random session of 10 has 10 distinct HSK 1 words', async ({ page }) =
   await page.getByRole('switch', { name: 'Random order' }).click();
   await button(page, 'Start').click();
   await expect(page.getByText('1 / 10')).toBeVisible();
+  await expect.poll(() => page.evaluate(() => 'ctp/session' in localStorage)).toBe(true);
   const { itemIds, setup } = await storedSession(page);
   expect(setup.random).toBe(true);
   expect([...new Set(itemIds)].map((id) => wordById(id).list + wordById(id).level)).toEqual(
@@ -86,7 +98,7 @@ test('9: Dictation works with no other origin', async ({ page }) => {
   await expect(page.getByTestId('verdict')).toHaveText('Correct');
 });
 
-test('9: the clip is in the phone exports', async ({ page: _ }) => {
+test('9: the clip is in the phone exports', () => {
   const clip = readFileSync(`assets/generated/${wordById('你好').audioFile}`);
   const name = createHash('md5').update(clip).digest('hex');
   for (const platform of ['android', 'ios'])

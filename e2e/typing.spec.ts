@@ -1,6 +1,8 @@
 import { courseSentenceIds, sentenceById } from '../src/data/sentences';
 import { textOf } from '../src/composition/sentence';
-import { button, enter, expect, pause, resume, storedSession, test } from './app';
+import { button, draw, enter, expect, needsExamLists, pause, resume, storedSession, test } from './app';
+
+needsExamLists();
 
 test('a double Enter skips no verdict, a retype is not counted, and a reload resumes', async ({
   page,
@@ -86,16 +88,10 @@ test('Listen does not count letters, and opens the keyboard hint', async ({ page
 
 test('Handwriting recognises a drawn character', async ({ page }, info) => {
   await resume(page, 'handwriting', ['十']);
-  const { x, y } = await page.getByRole('img', { name: 'Writing area' }).boundingBox();
-  for (const [fromX, fromY, toX, toY] of [
-    [40, 150, 280, 145],
-    [160, 30, 160, 290],
-  ]) {
-    await page.mouse.move(x + fromX, y + fromY);
-    await page.mouse.down();
-    await page.mouse.move(x + toX, y + toY, { steps: 8 });
-    await page.mouse.up();
-  }
+  await draw(page, [
+    [0.12, 0.47, 0.88, 0.45],
+    [0.5, 0.1, 0.5, 0.9],
+  ]);
   await page.screenshot({ path: info.outputPath('handwriting.png') });
   await button(page, 'Check').click();
   await expect(page.getByTestId('verdict')).toHaveText('Correct');

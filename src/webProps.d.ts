@@ -9,6 +9,11 @@ declare module 'react-native' {
     lang?: string;
   }
   interface ViewProps {
+    onKeyDown?: (event: {
+      nativeEvent: { key: string; repeat: boolean };
+      currentTarget: { click(): void };
+      preventDefault(): void;
+    }) => void;
     onMouseDown?: (event: { target: { tagName?: string }; preventDefault(): void }) => void;
   }
   interface TextInputKeyPressEventData {

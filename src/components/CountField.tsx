@@ -34,7 +34,7 @@ export function CountField({ label, value, most, onChange, onValidity }: CountFi
   return (
     <View style={layout.stack}>
       <Row wrap>
-        <Txt variant="strong" style={styles.label}>
+        <Txt variant="strong" style={layout.grow}>
           {label}
         </Txt>
         <Row>
@@ -71,6 +71,5 @@ export function CountField({ label, value, most, onChange, onValidity }: CountFi
 }
 
 const styles = StyleSheet.create({
-  label: { flexGrow: 1, flexShrink: 1 },
   field: { width: 68, minHeight: sizes.touch, paddingHorizontal: 0, textAlign: 'center' },
 });

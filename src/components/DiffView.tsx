@@ -15,7 +15,7 @@ interface DiffCellProps {
   compact?: boolean;
 }
 
-/** Pinyin, the right character, and under it what was typed instead: struck out, or a plus where nothing was. */
+/** Pinyin, the right character, and under it what was typed instead: struck out, or a caret where nothing was. */
 function DiffCell({ cell: { expected, typed, pinyin, slip }, script, compact }: DiffCellProps): ReactNode {
   const colour = slip ? outcomeColours.wrong.text : undefined;
   return (
@@ -31,7 +31,7 @@ function DiffCell({ cell: { expected, typed, pinyin, slip }, script, compact }: 
           {typed}
         </Hanzi>
       )}
-      {slip && !typed && <Icon name="add" colour={colour} />}
+      {slip && !typed && <Icon name="caret-up" small colour={colour} />}
     </View>
   );
 }

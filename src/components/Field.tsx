@@ -1,6 +1,6 @@
 import type { ReactNode, Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { colours, radii, sizes, space, textStyles } from '@/constants/theme';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { colours, fonts, radii, sizes, space } from '@/constants/theme';
 
 export interface FieldProps extends TextInputProps {
   label: string;
@@ -21,7 +21,9 @@ export function Field({ label, style, ...rest }: FieldProps): ReactNode {
 
 const styles = StyleSheet.create({
   field: {
-    fontFamily: textStyles.lead.fontFamily,
+    // A phone always has a Chinese font to fall back on; a computer may not.
+    fontFamily:
+      Platform.OS === 'web' ? `${fonts.regular}, ${fonts.simplified}, ${fonts.traditional}` : fonts.regular,
     fontSize: 18,
     color: colours.text,
     backgroundColor: colours.card,

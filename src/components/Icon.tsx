@@ -15,7 +15,11 @@ interface IconProps {
 /** Decoration only: whatever holds it carries the name. Its font is loaded before the first screen. */
 export function Icon({ name, small, colour = colours.text }: IconProps): ReactNode {
   return (
-    <Text aria-hidden allowFontScaling={false} style={[styles.icon, small && styles.small, textColour(colour)]}>
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.icon, small && styles.small, textColour(colour)]}
+    >
       {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
     </Text>
   );

@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Svg, { Line, Polyline } from 'react-native-svg';
 import { colours, radii, sizes } from '@/constants/theme';
@@ -40,8 +40,10 @@ interface InkCanvasProps {
 export function InkCanvas({ strokes, onStroke }: InkCanvasProps): ReactNode {
   const [current, setCurrent] = useState<Stroke>([]);
   const gesture = useMemo(() => strokeGesture(setCurrent, onStroke), [onStroke]);
+  // The rest of a low window is needed for the word and the buttons.
+  const maxWidth = Math.min(sizes.canvas, useWindowDimensions().height / 2);
   return (
-    <GestureHandlerRootView style={styles.frame}>
+    <GestureHandlerRootView style={[styles.frame, { maxWidth }]}>
       <GestureDetector gesture={gesture}>
         <View accessible role="img" aria-label="Writing area" collapsable={false} style={styles.canvas}>
           <Svg width="100%" height="100%">
@@ -67,7 +69,7 @@ export function InkCanvas({ strokes, onStroke }: InkCanvasProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  frame: { alignSelf: 'center', width: '100%', maxWidth: sizes.canvas, aspectRatio: 1 },
+  frame: { alignSelf: 'center', width: '100%', aspectRatio: 1 },
   canvas: {
     flex: 1,
     backgroundColor: colours.card,

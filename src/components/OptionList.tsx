@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { outcomeColours, sizes, space } from '@/constants/theme';
 import { Icon } from './Icon';
-import { layout, Row, Surface, tinted } from './Surface';
+import { Row, Surface, tinted } from './Surface';
 import { Hanzi, Txt } from './Txt';
 
 interface OptionListProps {
@@ -38,7 +38,7 @@ export function OptionList({ options, rightOption, picked, onPick, inHanzi }: Op
                 : `${option}, ${outcome === 'right' ? 'the right answer' : 'your answer'}`
             }
             onPress={() => picked === undefined && onPick(option)}
-            style={[styles.option, inHanzi ? layout.share : styles.wide, tinted(outcome)]}
+            style={[styles.option, inHanzi ? styles.half : styles.wide, tinted(outcome)]}
           >
             {outcome !== 'plain' && (
               <Icon name={outcome === 'right' ? 'checkmark' : 'close'} colour={colour} />
@@ -61,6 +61,7 @@ export function OptionList({ options, rightOption, picked, onPick, inHanzi }: Op
 
 const styles = StyleSheet.create({
   option: { flexDirection: 'row', gap: space.sm, minHeight: sizes.button + space.xs, padding: space.sm },
+  half: { flexGrow: 1, flexBasis: '40%' },
   wide: { width: '100%' },
   text: { flexShrink: 1 },
 });

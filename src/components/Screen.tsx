@@ -57,9 +57,9 @@ interface HeadingProps {
 
 export function Heading({ label, title, onBack }: HeadingProps): ReactNode {
   return (
-    <Row style={styles.heading}>
+    <Row wrap style={styles.heading}>
       {onBack && <IconButton label="Back" icon="chevron-back" onPress={onBack} />}
-      <View style={layout.fill}>
+      <View style={layout.grow}>
         <Txt variant="label">{label}</Txt>
         <Txt variant="title" role="heading" aria-level={1} maxFontSizeMultiplier={1.4}>
           {title}

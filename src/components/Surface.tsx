@@ -4,6 +4,7 @@ import {
   StyleSheet,
   View,
   type PressableProps,
+  type Role,
   type StyleProp,
   type ViewProps,
   type ViewStyle,
@@ -28,11 +29,21 @@ export interface SurfaceProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
+/** The keys that browsers press these roles with, and that react-native-web does not act on. */
+const KEYS_LEFT_TO_THE_APP: Partial<Record<Role, string>> = { radio: ' ', checkbox: ' ', link: 'Enter' };
+
 /** What every tappable thing is made of: raised, and sinking when pressed. */
-export function Surface({ style, ...rest }: SurfaceProps): ReactNode {
+export function Surface({ style, role = 'button', ...rest }: SurfaceProps): ReactNode {
+  const key = KEYS_LEFT_TO_THE_APP[role];
+  const onKeyDown: ViewProps['onKeyDown'] = (event) => {
+    if (event.nativeEvent.key !== key) return;
+    event.preventDefault();
+    if (!event.nativeEvent.repeat) event.currentTarget.click();
+  };
   return (
     <Pressable
-      role="button"
+      role={role}
+      onKeyDown={key ? onKeyDown : undefined}
       {...rest}
       style={({ pressed }) => [
         styles.surface,
@@ -63,6 +74,8 @@ export function Rule(): ReactNode {
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
+  /** Takes the rest of a wrapping row, or the next line where it does not fit. */
+  grow: { flexGrow: 1, flexShrink: 1 },
   /** Shares a wrapping row equally, and takes a line of its own when text is too large for that. */
   share: { flexGrow: 1, flexShrink: 1, flexBasis: 'auto', minWidth: '40%' },
   stack: { gap: space.sm },
@@ -70,7 +83,10 @@ export const layout = StyleSheet.create({
 
 const outlined = { backgroundColor: colours.card, borderColor: colours.line, borderWidth: sizes.line };
 
-const tintOf = ({ tint, border }: (typeof outcomeColours)[Outcome]): ViewStyle => ({ backgroundColor: tint, borderColor: border });
+const tintOf = ({ tint, border }: (typeof outcomeColours)[Outcome]): ViewStyle => ({
+  backgroundColor: tint,
+  borderColor: border,
+});
 
 const styles = StyleSheet.create({
   right: tintOf(outcomeColours.right),

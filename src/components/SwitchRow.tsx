@@ -6,26 +6,21 @@ import { Txt } from './Txt';
 
 interface SwitchRowProps {
   label: string;
-  hint?: string;
   value: boolean;
   onChange: (value: boolean) => void;
 }
 
 const WEB_THUMB = Platform.select({ web: { activeThumbColor: colours.card } });
 
-export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps): ReactNode {
+export function SwitchRow({ label, value, onChange }: SwitchRowProps): ReactNode {
   return (
     <Row>
       <Pressable accessible={false} tabIndex={-1} style={styles.label} onPress={() => onChange(!value)}>
         <Txt variant="strong">{label}</Txt>
-        {hint && (
-          <Txt variant="small" soft>
-            {hint}
-          </Txt>
-        )}
       </Pressable>
       <Switch
-        aria-label={label}
+        // On phones, Switch does not read aria-label.
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         trackColor={{ false: colours.outline, true: colours.primary }}

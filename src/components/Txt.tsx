@@ -50,10 +50,7 @@ export function Txt({
 }: TxtProps): ReactNode {
   const color = colour ?? (soft || variant === 'label' ? colours.softText : colours.text);
   return (
-    <Text
-      {...rest}
-      style={[styles[variant], textColour(color), centred && styles.centred, style]}
-    >
+    <Text {...rest} style={[styles[variant], textColour(color), centred && styles.centred, style]}>
       {typeof children === 'string' && HANZI_RUN.test(children)
         ? children.split(HANZI_RUN).map((run, at) => (at % 2 === 1 ? <Hanzi key={at}>{run}</Hanzi> : run))
         : children}

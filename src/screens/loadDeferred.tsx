@@ -38,7 +38,7 @@ export function deferredScreen(name: Exclude<keyof Deferred, 'startSession'>): C
     }
     return (
       <Page>
-        <ActivityIndicator aria-label="Loading" color={colours.primary} style={layout.fill} />
+        <ActivityIndicator accessibilityLabel="Loading" color={colours.primary} style={layout.fill} />
       </Page>
     );
   };

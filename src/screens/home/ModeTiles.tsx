@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { outcomeColours, radii, sizes, space } from '@/constants/theme';
 import { Icon, type IconName } from '@/src/components/Icon';
 import { Section } from '@/src/components/Screen';
@@ -9,6 +9,8 @@ import { Txt } from '@/src/components/Txt';
 import { modelStore } from '@/src/device/modelStore';
 import { MODE_NAMES, type Mode } from '@/src/session/session';
 import { useRouter } from '../useRouter';
+
+const LARGEST_SCALE_FOR_TWO_COLUMNS = 1.2;
 
 interface TileProps {
   mode: Mode;
@@ -19,10 +21,11 @@ interface TileProps {
 
 function Tile({ mode, icon, summary, badge }: TileProps): ReactNode {
   const router = useRouter();
+  const isTextLarge = useWindowDimensions().fontScale > LARGEST_SCALE_FOR_TWO_COLUMNS;
   return (
     <Surface
       onPress={() => router.navigate('Setup', { mode })}
-      style={[styles.tile, summary ? styles.large : styles.small]}
+      style={[styles.tile, summary ? styles.large : styles.small, isTextLarge && styles.wide]}
     >
       <Icon name={icon} />
       <View style={styles.text}>
@@ -71,10 +74,13 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     flexBasis: '40%',
+    // In a browser, a tile is then never narrower than its longest word.
+    minWidth: 'auto',
     justifyContent: 'flex-start',
     borderRadius: radii.tile,
     padding: space.md,
   },
+  wide: { flexBasis: '100%' },
   large: { alignItems: 'flex-start', gap: space.xs },
   small: {
     flexDirection: 'row',

@@ -1,13 +1,14 @@
 import { useMemo, type ReactNode } from 'react';
 import { OptionList } from '@/src/components/OptionList';
-import { AudioNote, PlayButtons } from '@/src/components/PlayButtons';
+import { AudioNote } from '@/src/components/PlayButtons';
 import { Txt } from '@/src/components/Txt';
-import { VerdictLabel, verdictName } from '@/src/components/VerdictLabel';
+import { verdictName } from '@/src/components/VerdictLabel';
 import { allWords } from '@/src/data/words';
 import { useClip } from '@/src/hooks/useClip';
 import { choicesFor } from '@/src/session/choices';
 import { ModeFrame, NextButton, type WordModeProps } from './ModeFrame';
 import { PromptCard } from './PromptCard';
+import { VerdictBar } from './VerdictBar';
 import { WordFace } from './WordFace';
 
 export function ChoiceMode({ session, turn, word, script }: WordModeProps): ReactNode {
@@ -37,13 +38,12 @@ export function ChoiceMode({ session, turn, word, script }: WordModeProps): Reac
       footer={verdict && <NextButton turn={turn} />}
     >
       <PromptCard>
-        {verdict ? <VerdictLabel {...verdict} /> : <Txt variant="label">Choose the meaning</Txt>}
-        <WordFace
-          word={word}
-          script={script}
-          showPinyin={session.setup.showPinyin || Boolean(verdict)}
-          beside={verdict && <PlayButtons clip={clip} />}
-        />
+        {verdict ? (
+          <VerdictBar verdict={verdict} clip={clip} />
+        ) : (
+          <Txt variant="label">Choose the meaning</Txt>
+        )}
+        <WordFace word={word} script={script} showPinyin={session.setup.showPinyin || Boolean(verdict)} />
         {verdict && <AudioNote clip={clip} />}
       </PromptCard>
       <OptionList options={options} rightOption={word.meaning} picked={turn.answer?.input} onPick={pick} />

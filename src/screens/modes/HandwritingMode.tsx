@@ -3,10 +3,10 @@ import { Button, IconButton } from '@/src/components/Button';
 import { InkCanvas } from '@/src/components/InkCanvas';
 import { Notice } from '@/src/components/Notice';
 import { PinyinText } from '@/src/components/PinyinText';
-import { AudioNote, PlayButtons } from '@/src/components/PlayButtons';
+import { AudioNote } from '@/src/components/PlayButtons';
 import { layout, Row } from '@/src/components/Surface';
 import { Txt } from '@/src/components/Txt';
-import { VerdictLabel, verdictName } from '@/src/components/VerdictLabel';
+import { verdictName } from '@/src/components/VerdictLabel';
 import { loadRecogniser } from '@/src/device/handwritingModel';
 import type { HandwritingRecogniser, Stroke } from '@/src/handwriting/recogniser';
 import { useAsync } from '@/src/hooks/useAsync';
@@ -20,8 +20,9 @@ import {
   SKIPPED,
   type WrittenCharacter,
 } from '@/src/session/writing';
-import { ModeFrame, NextButton, type WordModeProps } from './ModeFrame';
+import { ModeFrame, NextButton, SkipButton, type WordModeProps } from './ModeFrame';
 import { PromptCard } from './PromptCard';
+import { VerdictBar } from './VerdictBar';
 import { WordFace } from './WordFace';
 
 const MODEL_TROUBLE = {
@@ -29,13 +30,13 @@ const MODEL_TROUBLE = {
   failed: 'The handwriting model could not be downloaded. Check your connection and try again.',
 };
 
-interface PadProps {
+interface PadProps extends Pick<WordModeProps, 'turn'> {
   character: string;
   recogniser: HandwritingRecogniser;
   onDone: (written: WrittenCharacter) => void;
 }
 
-function Pad({ character, recogniser, onDone }: PadProps): ReactNode {
+function Pad({ turn, character, recogniser, onDone }: PadProps): ReactNode {
   const [strokes, setStrokes] = useState<readonly Stroke[]>([]);
   const addStroke = useCallback((stroke: Stroke) => setStrokes((before) => [...before, stroke]), []);
   if (!recogniser.knows(character)) {
@@ -49,7 +50,7 @@ function Pad({ character, recogniser, onDone }: PadProps): ReactNode {
   return (
     <>
       <InkCanvas strokes={strokes} onStroke={addStroke} />
-      <Row>
+      <Row wrap>
         <IconButton
           label="Undo"
           icon="arrow-undo-outline"
@@ -57,12 +58,13 @@ function Pad({ character, recogniser, onDone }: PadProps): ReactNode {
           onPress={() => setStrokes(strokes.slice(0, -1))}
         />
         <IconButton label="Clear" icon="trash-outline" disabled={isBlank} onPress={() => setStrokes([])} />
+        <SkipButton turn={turn} />
         <Button
           kind="primary"
           label="Check"
           disabled={isBlank}
           onPress={() => onDone(judgeCharacter(character, recogniser.recognise(strokes)))}
-          style={layout.fill}
+          style={layout.grow}
         />
       </Row>
     </>
@@ -105,6 +107,7 @@ export function HandwritingMode({ session, turn, word, script }: WordModeProps):
           isWriting && (
             <Pad
               key={`${turn.key}/${written.length}`}
+              turn={turn}
               character={characters[written.length] ?? ''}
               recogniser={model}
               onDone={finishCharacter}
@@ -115,8 +118,8 @@ export function HandwritingMode({ session, turn, word, script }: WordModeProps):
     >
       {verdict ? (
         <PromptCard>
-          <VerdictLabel {...verdict} />
-          <WordFace word={word} script={script} showPinyin showMeaning beside={<PlayButtons clip={clip} />} />
+          <VerdictBar verdict={verdict} clip={clip} />
+          <WordFace word={word} script={script} showPinyin showMeaning />
           {slips !== '' && <Txt centred>{slips}</Txt>}
           <AudioNote clip={clip} />
         </PromptCard>

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { PinyinText } from '@/src/components/PinyinText';
-import { Row } from '@/src/components/Surface';
 import { Hanzi, Txt } from '@/src/components/Txt';
 import { inScript, type Script, type Word } from '@/src/pinyin/word';
 
@@ -11,27 +10,15 @@ interface WordFaceProps {
   showPinyin?: boolean;
   showMeaning?: boolean;
   compact?: boolean;
-  /** Stands beside the characters. */
-  beside?: ReactNode;
 }
 
 /** A word in the middle of a card. */
-export function WordFace({
-  word,
-  script,
-  showPinyin,
-  showMeaning,
-  compact,
-  beside,
-}: WordFaceProps): ReactNode {
+export function WordFace({ word, script, showPinyin, showMeaning, compact }: WordFaceProps): ReactNode {
   return (
     <>
-      <Row wrap centred>
-        <Hanzi testID="hanzi" size={compact ? 'large' : 'hero'} script={script} style={styles.hanzi}>
-          {inScript(word, script)}
-        </Hanzi>
-        {beside}
-      </Row>
+      <Hanzi testID="hanzi" size={compact ? 'large' : 'hero'} script={script} style={styles.hanzi}>
+        {inScript(word, script)}
+      </Hanzi>
       {showPinyin && <PinyinText centred word={word} />}
       {showMeaning && (
         <Txt soft centred>
@@ -43,5 +30,5 @@ export function WordFace({
 }
 
 const styles = StyleSheet.create({
-  hanzi: { flexShrink: 1, textAlign: 'center' },
+  hanzi: { textAlign: 'center' },
 });

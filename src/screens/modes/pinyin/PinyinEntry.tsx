@@ -68,7 +68,7 @@ export function PinyinEntry({ turn, typing, onSubmit, clip, guide, compact }: Pi
     <>
       <FieldNote
         refusal={typing.refused?.refusal}
-        text={mayRetype ? 'Type it again if you like. Only the first try counts.' : previewMarks(text)}
+        text={mayRetype ? 'You can retype it. The first try counts.' : previewMarks(text)}
       />
       <Row>
         <AnswerField

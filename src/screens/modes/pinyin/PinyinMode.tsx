@@ -9,9 +9,8 @@ import { speakGrade } from '@/src/pinyin/explain';
 import { gradePinyin, readsLookalike, type PinyinGrade } from '@/src/pinyin/gradePinyin';
 import { markReading } from '@/src/pinyin/syllable';
 import { ModeFrame, type WordModeProps } from '../ModeFrame';
+import { PinyinCard } from './PinyinCard';
 import { PinyinEntry } from './PinyinEntry';
-import { PinyinPrompt } from './PinyinPrompt';
-import { PinyinVerdict } from './PinyinVerdict';
 
 /** Basic Practice and Dictation: the same typing, prompted by sight or by ear. */
 export function PinyinMode({ session, turn, word, script }: WordModeProps): ReactNode {
@@ -78,27 +77,18 @@ export function PinyinMode({ session, turn, word, script }: WordModeProps): Reac
         />
       }
     >
-      {attempt && verdict ? (
-        <PinyinVerdict
-          word={word}
-          script={script}
-          attempt={attempt}
-          verdict={verdict}
-          clip={clip}
-          compact={compact}
-        />
-      ) : (
-        <PinyinPrompt
-          session={session}
-          turn={turn}
-          word={word}
-          script={script}
-          askedAgain={askedAgain}
-          clip={clip}
-          compact={compact}
-          onGiveUp={giveUp}
-        />
-      )}
+      <PinyinCard
+        session={session}
+        turn={turn}
+        word={word}
+        script={script}
+        attempt={attempt}
+        verdict={verdict}
+        askedAgain={askedAgain}
+        clip={clip}
+        compact={compact}
+        onGiveUp={giveUp}
+      />
     </ModeFrame>
   );
 }

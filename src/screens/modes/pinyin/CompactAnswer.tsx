@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PinyinText } from '@/src/components/PinyinText';
+import { PlayButtons } from '@/src/components/PlayButtons';
+import { layout, Row } from '@/src/components/Surface';
+import { Hanzi, Txt } from '@/src/components/Txt';
+import { VerdictLabel, type VerdictFacts } from '@/src/components/VerdictLabel';
+import type { ClipControls } from '@/src/hooks/useClip';
+import { inScript, type Script, type Word } from '@/src/pinyin/word';
+
+interface CompactAnswerProps {
+  word: Word;
+  script: Script;
+  verdict: VerdictFacts;
+  clip: ClipControls;
+  meaningLines: number;
+}
+
+/** The word and its verdict on one line, for the space above a small phone's keyboard. */
+export function CompactAnswer({ word, script, verdict, clip, meaningLines }: CompactAnswerProps): ReactNode {
+  return (
+    <Row>
+      <Hanzi testID="hanzi" size={word.hanzi.length > 2 ? 'row' : 'large'}>
+        {inScript(word, script)}
+      </Hanzi>
+      <View style={layout.fill}>
+        <Row wrap style={styles.line}>
+          <PinyinText word={word} variant="strong" />
+          <VerdictLabel {...verdict} />
+        </Row>
+        <Txt variant="small" soft numberOfLines={meaningLines}>
+          {word.meaning}
+        </Txt>
+      </View>
+      <PlayButtons clip={clip} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { rowGap: 0 },
+});

@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+import { Button } from '@/src/components/Button';
+import { AudioNote } from '@/src/components/PlayButtons';
+import { SyllableChips } from '@/src/components/SyllableChips';
+import { Txt } from '@/src/components/Txt';
+import type { VerdictFacts } from '@/src/components/VerdictLabel';
+import type { ClipControls } from '@/src/hooks/useClip';
+import type { Attempt } from '@/src/hooks/useTypedAnswer';
+import { explainGrade, reportSyllables } from '@/src/pinyin/explain';
+import type { PinyinGrade } from '@/src/pinyin/gradePinyin';
+import { SkipButton, type WordModeProps } from '../ModeFrame';
+import { PromptCard } from '../PromptCard';
+import { VerdictBar } from '../VerdictBar';
+import { WordFace } from '../WordFace';
+import { CompactAnswer } from './CompactAnswer';
+import { EarPrompt } from './EarPrompt';
+
+interface PinyinCardProps extends WordModeProps {
+  attempt: Attempt<PinyinGrade> | undefined;
+  verdict: VerdictFacts | undefined;
+  /** Why the meaning has been shown, if it has. */
+  askedAgain: string;
+  clip: ClipControls;
+  compact: boolean;
+  onGiveUp: () => void;
+}
+
+/** The question and its verdict are one card, so that Enter draws only what is new. */
+export function PinyinCard({
+  session: { setup },
+  turn,
+  word,
+  script,
+  attempt,
+  verdict,
+  askedAgain,
+  clip,
+  compact,
+  onGiveUp,
+}: PinyinCardProps): ReactNode {
+  const byEar = setup.mode === 'dictation';
+  const explanation = attempt && explainGrade(attempt.grade, word);
+  return (
+    <PromptCard compact={compact}>
+      {verdict && !compact && <VerdictBar verdict={verdict} clip={clip} />}
+      {verdict && compact ? (
+        <CompactAnswer
+          word={word}
+          script={script}
+          verdict={verdict}
+          clip={clip}
+          meaningLines={explanation ? 1 : 2}
+        />
+      ) : byEar && !verdict ? (
+        <EarPrompt word={word} clip={clip} showMeaning={setup.showTranslation} compact={compact} />
+      ) : (
+        <WordFace
+          word={word}
+          script={script}
+          compact={compact}
+          showPinyin={setup.showPinyin || Boolean(verdict)}
+          showMeaning={setup.showTranslation || Boolean(verdict) || askedAgain !== ''}
+        />
+      )}
+      {attempt ? (
+        <>
+          {attempt.input !== '' && (
+            <SyllableChips compact={compact} chips={reportSyllables(attempt.grade, attempt.input)} />
+          )}
+          {explanation && (
+            <Txt testID="explanation" variant={compact ? 'small' : 'body'} soft centred>
+              {explanation}
+            </Txt>
+          )}
+          <AudioNote clip={clip} />
+        </>
+      ) : (
+        <>
+          {askedAgain !== '' && (
+            <Txt variant="small" centred>
+              {askedAgain}
+            </Txt>
+          )}
+          {byEar && clip.isMissing ? (
+            <SkipButton turn={turn} />
+          ) : (
+            <Button kind="quiet" label="I don’t know" onPress={onGiveUp} />
+          )}
+        </>
+      )}
+    </PromptCard>
+  );
+}
