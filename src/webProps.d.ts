@@ -22,5 +22,6 @@ declare module 'react-native' {
   }
   interface TextInput {
     selectionEnd?: number;
+    select(): void;
   }
 }

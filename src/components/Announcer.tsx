@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { Txt } from './Txt';
 
@@ -7,9 +7,7 @@ interface AnnouncerProps {
 }
 
 /** Has a screen reader say the text whenever it changes. Stays mounted, since browsers watch the region. */
-export function Announcer(props: AnnouncerProps): ReactNode {
-  // What is seen is drawn first.
-  const text = useDeferredValue(props.text);
+export function Announcer({ text }: AnnouncerProps): ReactNode {
   useEffect(() => {
     if (text && Platform.OS !== 'web') AccessibilityInfo.announceForAccessibility(text);
   }, [text]);

@@ -1,9 +1,17 @@
 import { StyleSheet, type TextStyle } from 'react-native';
+import { colours, outcomeColours, toneColours } from '@/constants/theme';
 
-const styles = new Map<string, TextStyle>();
+const INKS = [
+  ...[colours.text, colours.softText, colours.onPrimary],
+  ...Object.values(outcomeColours).map(({ text }) => text),
+  ...Object.values(toneColours),
+];
 
-/** A registered style, which on the web is a class: an inline one is compiled again on every render. */
+const styles = StyleSheet.create<Record<string, TextStyle>>(
+  Object.fromEntries(INKS.map((color) => [color, { color }])),
+);
+
+/** On the web the theme's colours are classes, since an inline style is compiled again on every render. */
 export function textColour(color: string): TextStyle {
-  if (!styles.has(color)) styles.set(color, StyleSheet.create({ text: { color } }).text);
-  return styles.get(color)!;
+  return styles[color] ?? { color };
 }

@@ -10,7 +10,7 @@ const players = new Map<string, ClipPlayer>();
 const failed = new Set<string>();
 const listeners = new Set<() => void>();
 let playing: ClipPlayer | undefined;
-let waiting: ReturnType<typeof setTimeout> | undefined;
+let waiting: string | undefined;
 
 function discard(audioFile: string): void {
   if (playing === players.get(audioFile)) playing = undefined;
@@ -44,7 +44,7 @@ export function loadClip(audioFile: string): ClipPlayer | undefined {
 }
 
 export function stopAudio(): void {
-  clearTimeout(waiting);
+  waiting = undefined;
   playing?.stop();
   playing = undefined;
 }
@@ -60,10 +60,10 @@ export function playClip(audioFile: string, isSlow = false): void {
   playing?.play(isSlow ? SLOW_RATE : 1);
 }
 
-/** Leaves the rest of this task, and the frame that follows a key press, to the screen. */
+/** Starting a clip can take half a frame, so this waits until the next frame has been drawn. */
 export function playClipSoon(audioFile: string): void {
-  clearTimeout(waiting);
-  waiting = setTimeout(() => playClip(audioFile));
+  waiting = audioFile;
+  requestAnimationFrame(() => setTimeout(() => waiting === audioFile && playClip(audioFile)));
 }
 
 export function onClipsChange(listener: () => void): () => void {

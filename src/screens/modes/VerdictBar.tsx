@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { space } from '@/constants/theme';
+import { sizes, space } from '@/constants/theme';
+import { DrawnLater } from '@/src/components/DrawnFirst';
 import { PlayButtons } from '@/src/components/PlayButtons';
 import { Row } from '@/src/components/Surface';
 import { VerdictLabel, type VerdictFacts } from '@/src/components/VerdictLabel';
@@ -16,13 +17,16 @@ export function VerdictBar({ verdict, clip }: VerdictBarProps): ReactNode {
   return (
     <Row style={styles.bar}>
       <VerdictLabel {...verdict} />
-      <PlayButtons clip={clip} />
+      <DrawnLater>
+        <PlayButtons clip={clip} />
+      </DrawnLater>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   bar: {
+    minHeight: sizes.touch,
     justifyContent: 'space-between',
     marginTop: -space.sm,
     marginRight: -space.sm,

@@ -1,4 +1,5 @@
 import { useMemo, useState, type ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { IconButton } from '@/src/components/Button';
 import { verdictName } from '@/src/components/VerdictLabel';
 import { speakReview } from '@/src/composition/explain';
@@ -35,12 +36,13 @@ export function CompositionMode(props: SentenceModeProps): ReactNode {
   const typing = useTypedAnswer(turn, review, ({ grade }) => wordsCounted(grade, list));
   const { attempt, refused, isRetry } = typing;
 
-  function submit(text: string): Review | undefined {
+  // The field can be a frame behind the card, and must still act on the latest try.
+  const submit = useLatestCallback((text: string): Review | undefined => {
     const result = typing.submit(text);
     setHintOpen(result?.needsKeyboard === true);
     if (result && byEar && text === '') clip.play();
     return result;
-  }
+  });
 
   const isOverruled = turn.answer?.overruled === true;
   const verdict = attempt && {

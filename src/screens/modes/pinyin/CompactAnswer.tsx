@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { sizes } from '@/constants/theme';
+import { DrawnLater } from '@/src/components/DrawnFirst';
 import { PinyinText } from '@/src/components/PinyinText';
 import { PlayButtons } from '@/src/components/PlayButtons';
 import { layout, Row } from '@/src/components/Surface';
@@ -32,11 +34,16 @@ export function CompactAnswer({ word, script, verdict, clip, meaningLines }: Com
           {word.meaning}
         </Txt>
       </View>
-      <PlayButtons clip={clip} />
+      <View style={styles.play}>
+        <DrawnLater>
+          <PlayButtons clip={clip} />
+        </DrawnLater>
+      </View>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
+  play: { width: sizes.touch, height: sizes.touch },
   line: { rowGap: 0 },
 });

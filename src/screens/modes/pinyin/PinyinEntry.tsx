@@ -34,6 +34,11 @@ interface Entry {
   selection?: { start: number; end: number };
 }
 
+function selectAll(field: TextInput | null, text: string): void {
+  if (Platform.OS === 'web') field?.select();
+  else field?.setSelection(0, text.length);
+}
+
 export function PinyinEntry({ turn, typing, onSubmit, clip, guide, compact }: PinyinEntryProps): ReactNode {
   const toneInput = useAppSelector((state) => state.settings.toneInput);
   const [{ text, selection }, setEntry] = useTurnState<Entry>(turn.key, { text: turn.answer?.input ?? '' });
@@ -56,10 +61,10 @@ export function PinyinEntry({ turn, typing, onSubmit, clip, guide, compact }: Pi
 
   function submit(typed: string): void {
     const grade = onSubmit(typed);
-    // Selected, a wrong answer can be typed over at once.
-    if (grade?.verdict === 'wrong') setEntry({ text: typed, selection: { start: 0, end: typed.length } });
-    else if (grade?.otherWord) setEntry({ text: '' });
     field.current?.focus();
+    // Selected, a wrong answer can be typed over at once.
+    if (grade?.verdict === 'wrong') selectAll(field.current, typed);
+    else if (grade?.otherWord) setEntry({ text: '' });
   }
 
   const goesOn = typing.wouldGoOn(text);

@@ -1,4 +1,5 @@
 import { useCallback, type ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { verdictName } from '@/src/components/VerdictLabel';
 import { wordById } from '@/src/data/words';
 import { useClip, usePreload, usePromptAudio } from '@/src/hooks/useClip';
@@ -36,7 +37,8 @@ export function PinyinMode({ session, turn, word, script }: WordModeProps): Reac
   const typing = useTypedAnswer(turn, grade, () => [word.id]);
   const { attempt, refused, isRetry } = typing;
 
-  function submit(text: string): PinyinGrade | undefined {
+  // The field can be a frame behind the card, and must still act on the latest try.
+  const submit = useLatestCallback((text: string): PinyinGrade | undefined => {
     const result = typing.submit(text);
     if (result?.verdict !== 'unanswered') {
       if (result) clip.autoplay();
@@ -46,7 +48,7 @@ export function PinyinMode({ session, turn, word, script }: WordModeProps): Reac
       );
     } else if (byEar && text === '') clip.play();
     return result;
-  }
+  });
 
   function giveUp(): void {
     if (typing.giveUp()) clip.autoplay();
