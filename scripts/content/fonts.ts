@@ -7,7 +7,7 @@ function range(first: number, last: number): string {
 }
 
 /** Latin with every pinyin letter and combining mark, and English punctuation. */
-const LATIN = range(0x20, 0x17f) + range(0x1cd, 0x1dc) + range(0x300, 0x30c) + 'ǹńɑɡ‘’“”–—…↑↓→';
+const LATIN = range(0x20, 0x17f) + range(0x1cd, 0x1dc) + range(0x300, 0x30c) + 'ǹńɑɡ‘’“”–—…↑↓→✓✗\u2009';
 const CHINESE_PUNCTUATION = '，。！？、；：“”‘’「」『』（）《》…—〇＿';
 
 /** Writes the app's fonts, cut down to the characters that it shows. Anything else falls back to the system's. */

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { outcomeColours, radii, sizes, space } from '@/constants/theme';
 import type { SyllableReport } from '@/src/pinyin/explain';
-import { Icon } from './Icon';
 import { Row, tinted } from './Surface';
 import { Txt } from './Txt';
 
@@ -25,16 +24,13 @@ export function SyllableChips({ chips, compact }: SyllableChipsProps): ReactNode
             testID={`syllable-${status}`}
             style={[styles.chip, compact && styles.compactChip, tinted(outcome)]}
           >
-            <Row style={styles.line}>
-              <Icon name={status === 'right' ? 'checkmark' : 'close'} small colour={colour} />
-              <Txt
-                variant={compact ? 'strong' : 'heading'}
-                colour={colour}
-                style={status === 'extra' && styles.struck}
-              >
-                {pinyin}
-              </Txt>
-            </Row>
+            <Txt
+              variant={compact ? 'strong' : 'heading'}
+              colour={colour}
+              style={status === 'extra' && styles.struck}
+            >
+              {`${status === 'right' ? '✓' : '✗'}\u2009${pinyin}`}
+            </Txt>
             <Txt variant="small" colour={colour} style={compact && styles.compactNote}>
               {note}
             </Txt>
@@ -57,6 +53,5 @@ const styles = StyleSheet.create({
   },
   compactChip: { borderRadius: radii.cell, paddingHorizontal: space.xs, paddingVertical: 0 },
   compactNote: { fontSize: 11, lineHeight: 15 },
-  line: { gap: 2 },
   struck: { textDecorationLine: 'line-through' },
 });

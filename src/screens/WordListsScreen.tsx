@@ -18,6 +18,9 @@ import { progressIn } from '@/src/session/progress';
 import { counted, HOW_TO_FILL } from '@/src/session/setupOptions';
 import { useRouter } from './useRouter';
 
+/** Pixels of rows beyond the screen. Each keystroke of a search draws all of them again. */
+const DRAWN_AHEAD = { browsing: 250, searching: 60 };
+
 function whyEmpty(query: string, source: { id: string; name: string }): { title: string; text?: string } {
   if (query.length > LONGEST_QUERY) return { title: `A search can have up to ${LONGEST_QUERY} characters.` };
   if (query)
@@ -83,6 +86,7 @@ export function WordListsScreen(): ReactNode {
           <WordRow word={item} note={mixesCourses ? courseName(item) : undefined} onOpen={open} />
         )}
         ListEmptyComponent={<Notice {...whyEmpty(query, source)} />}
+        drawDistance={query ? DRAWN_AHEAD.searching : DRAWN_AHEAD.browsing}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}

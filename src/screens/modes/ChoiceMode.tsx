@@ -1,7 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 import { OptionList } from '@/src/components/OptionList';
 import { AudioNote } from '@/src/components/PlayButtons';
-import { Txt } from '@/src/components/Txt';
 import { verdictName } from '@/src/components/VerdictLabel';
 import { allWords } from '@/src/data/words';
 import { useClip } from '@/src/hooks/useClip';
@@ -38,11 +37,7 @@ export function ChoiceMode({ session, turn, word, script }: WordModeProps): Reac
       footer={verdict && <NextButton turn={turn} />}
     >
       <PromptCard>
-        {verdict ? (
-          <VerdictBar verdict={verdict} clip={clip} />
-        ) : (
-          <Txt variant="label">Choose the meaning</Txt>
-        )}
+        <VerdictBar task="Choose the meaning" verdict={verdict} clip={clip} />
         <WordFace word={word} script={script} showPinyin={session.setup.showPinyin || Boolean(verdict)} />
         {verdict && <AudioNote clip={clip} />}
       </PromptCard>

@@ -4,22 +4,27 @@ import { sizes, space } from '@/constants/theme';
 import { DrawnLater } from '@/src/components/DrawnFirst';
 import { PlayButtons } from '@/src/components/PlayButtons';
 import { Row } from '@/src/components/Surface';
+import { Txt } from '@/src/components/Txt';
 import { VerdictLabel, type VerdictFacts } from '@/src/components/VerdictLabel';
 import type { ClipControls } from '@/src/hooks/useClip';
 
 interface VerdictBarProps {
-  verdict: VerdictFacts;
+  /** Shown until there is a verdict. */
+  task?: string;
+  verdict: VerdictFacts | undefined;
   clip: ClipControls;
 }
 
-/** The top line of a word's card once it has been answered. */
-export function VerdictBar({ verdict, clip }: VerdictBarProps): ReactNode {
+/** The top line of a word's card. It keeps its height, so that the word stays put when the verdict comes. */
+export function VerdictBar({ task, verdict, clip }: VerdictBarProps): ReactNode {
   return (
     <Row style={styles.bar}>
-      <VerdictLabel {...verdict} />
-      <DrawnLater>
-        <PlayButtons clip={clip} />
-      </DrawnLater>
+      {verdict ? <VerdictLabel {...verdict} /> : <Txt variant="label">{task}</Txt>}
+      {verdict && (
+        <DrawnLater>
+          <PlayButtons clip={clip} />
+        </DrawnLater>
+      )}
     </Row>
   );
 }

@@ -4,10 +4,12 @@ import { IconButton } from '@/src/components/Button';
 import { verdictName } from '@/src/components/VerdictLabel';
 import { speakReview } from '@/src/composition/explain';
 import { reviewerOf, type Review } from '@/src/composition/review';
+import { textOf } from '@/src/composition/sentence';
 import { sentenceById } from '@/src/data/sentences';
 import { wordIdsIn, wordsCounted } from '@/src/data/sentenceWords';
 import { useClip, usePreload, usePromptAudio } from '@/src/hooks/useClip';
 import { useCompact } from '@/src/hooks/useCompact';
+import { useRehearsal } from '@/src/hooks/useRehearsal';
 import { useAppDispatch } from '@/src/hooks/useStore';
 import { useTypedAnswer } from '@/src/hooks/useTypedAnswer';
 import { reviewOptionsOf } from '@/src/session/reviewOptions';
@@ -33,6 +35,7 @@ export function CompositionMode(props: SentenceModeProps): ReactNode {
     () => reviewerOf(sentence, reviewOptionsOf({ setup, list }, script)),
     [sentence, setup, list, script],
   );
+  useRehearsal(review, textOf(sentence.wordings[0], script));
   const typing = useTypedAnswer(turn, review, ({ grade }) => wordsCounted(grade, list));
   const { attempt, refused, isRetry } = typing;
 

@@ -42,7 +42,7 @@ export function PinyinCard({
   const explanation = attempt && explainGrade(attempt.grade, word);
   return (
     <PromptCard compact={compact}>
-      {verdict && !compact && <VerdictBar verdict={verdict} clip={clip} />}
+      {!compact && (verdict || !byEar) && <VerdictBar task="Type the pinyin" verdict={verdict} clip={clip} />}
       {verdict && compact ? (
         <CompactAnswer
           word={word}

@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useEffectEvent, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { Platform, StyleSheet, type TextInput } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { sizes } from '@/constants/theme';
@@ -10,7 +10,7 @@ import type { ClipControls } from '@/src/hooks/useClip';
 import { useAppSelector } from '@/src/hooks/useStore';
 import type { Turn } from '@/src/hooks/useTurn';
 import { useTurnState } from '@/src/hooks/useTurnState';
-import type { TypedAnswer } from '@/src/hooks/useTypedAnswer';
+import type { Attempt, TypedAnswer } from '@/src/hooks/useTypedAnswer';
 import type { PinyinGrade } from '@/src/pinyin/gradePinyin';
 import { applyTone, applyUmlaut, previewMarks, type FieldState } from '@/src/pinyin/toneRow';
 import { FieldNote } from '../FieldNote';
@@ -62,10 +62,16 @@ export function PinyinEntry({ turn, typing, onSubmit, clip, guide, compact }: Pi
   function submit(typed: string): void {
     const grade = onSubmit(typed);
     field.current?.focus();
-    // Selected, a wrong answer can be typed over at once.
-    if (grade?.verdict === 'wrong') selectAll(field.current, typed);
-    else if (grade?.otherWord) setEntry({ text: '' });
+    if (grade?.verdict === 'unanswered' && grade.otherWord) setEntry({ text: '' });
   }
+
+  // Selected, a wrong answer can be typed over at once.
+  const selectIfWrong = useEffectEvent(({ input, grade }: Attempt<PinyinGrade>) => {
+    if (grade.verdict === 'wrong' && input === text) selectAll(field.current, text);
+  });
+  useLayoutEffect(() => {
+    if (typing.attempt) selectIfWrong(typing.attempt);
+  }, [typing.attempt]);
 
   const goesOn = typing.wouldGoOn(text);
   const mayRetype = goesOn && typing.attempt?.grade.verdict !== 'correct';

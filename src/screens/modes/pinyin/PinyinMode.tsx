@@ -4,6 +4,7 @@ import { verdictName } from '@/src/components/VerdictLabel';
 import { wordById } from '@/src/data/words';
 import { useClip, usePreload, usePromptAudio } from '@/src/hooks/useClip';
 import { useCompact } from '@/src/hooks/useCompact';
+import { useRehearsal } from '@/src/hooks/useRehearsal';
 import { useTurnState } from '@/src/hooks/useTurnState';
 import { useTypedAnswer } from '@/src/hooks/useTypedAnswer';
 import { speakGrade } from '@/src/pinyin/explain';
@@ -34,6 +35,7 @@ export function PinyinMode({ session, turn, word, script }: WordModeProps): Reac
     },
     [word, script, isAmbiguous],
   );
+  useRehearsal(grade, word.pinyinNumbered);
   const typing = useTypedAnswer(turn, grade, () => [word.id]);
   const { attempt, refused, isRetry } = typing;
 
