@@ -1,78 +1,45 @@
-import { useCallback, useState, type ReactNode } from 'react';
-import { Button, IconButton } from '@/src/components/Button';
-import { InkCanvas } from '@/src/components/InkCanvas';
+import type { ReactNode } from 'react';
+import { Button } from '@/src/components/Button';
 import { Notice } from '@/src/components/Notice';
 import { PinyinText } from '@/src/components/PinyinText';
 import { AudioNote } from '@/src/components/PlayButtons';
-import { layout, Row } from '@/src/components/Surface';
 import { Txt } from '@/src/components/Txt';
 import { verdictName } from '@/src/components/VerdictLabel';
 import { loadRecogniser } from '@/src/device/handwritingModel';
-import type { HandwritingRecogniser, Stroke } from '@/src/handwriting/recogniser';
+import type { HandwritingRecogniser } from '@/src/handwriting/recogniser';
 import { useAsync } from '@/src/hooks/useAsync';
 import { useClip } from '@/src/hooks/useClip';
 import { useTurnState } from '@/src/hooks/useTurnState';
 import { inScript } from '@/src/pinyin/word';
-import {
-  explainWriting,
-  judgeCharacter,
-  outcomeOfWriting,
-  SKIPPED,
-  type WrittenCharacter,
-} from '@/src/session/writing';
+import { explainWriting, outcomeOfWriting, type WrittenCharacter } from '@/src/session/writing';
 import { ModeFrame, NextButton, SkipButton, type WordModeProps } from './ModeFrame';
 import { PromptCard } from './PromptCard';
 import { VerdictBar } from './VerdictBar';
 import { WordFace } from './WordFace';
+import type { WritingPad } from './WritingPad';
 
 const MODEL_TROUBLE = {
   offline: 'Handwriting needs a connection once, to download its model. Connect and try again.',
   failed: 'The handwriting model could not be downloaded. Check your connection and try again.',
 };
 
-interface PadProps extends Pick<WordModeProps, 'turn'> {
-  character: string;
+interface Kit {
   recogniser: HandwritingRecogniser;
-  onDone: (written: WrittenCharacter) => void;
+  Pad: typeof WritingPad;
 }
 
-function Pad({ turn, character, recogniser, onDone }: PadProps): ReactNode {
-  const [strokes, setStrokes] = useState<readonly Stroke[]>([]);
-  const addStroke = useCallback((stroke: Stroke) => setStrokes((before) => [...before, stroke]), []);
-  if (!recogniser.knows(character)) {
-    return (
-      <Notice title={`The recogniser has no template for ${character}.`}>
-        <Button label="Skip this character" onPress={() => onDone(SKIPPED)} />
-      </Notice>
-    );
-  }
-  const isBlank = strokes.length === 0;
-  return (
-    <>
-      <InkCanvas strokes={strokes} onStroke={addStroke} />
-      <Row wrap>
-        <IconButton
-          label="Undo"
-          icon="arrow-undo-outline"
-          disabled={isBlank}
-          onPress={() => setStrokes(strokes.slice(0, -1))}
-        />
-        <IconButton label="Clear" icon="trash-outline" disabled={isBlank} onPress={() => setStrokes([])} />
-        <SkipButton turn={turn} />
-        <Button
-          kind="primary"
-          label="Check"
-          disabled={isBlank}
-          onPress={() => onDone(judgeCharacter(character, recogniser.recognise(strokes)))}
-          style={layout.grow}
-        />
-      </Row>
-    </>
-  );
+/** The pad's gesture and drawing libraries are slow to start, so no other mode waits for them. */
+async function loadKit(): Promise<Kit | keyof typeof MODEL_TROUBLE> {
+  const [recogniser, pad] = await Promise.all([
+    loadRecogniser(),
+    import('./WritingPad').catch(() => undefined),
+  ]);
+  if (typeof recogniser === 'string') return recogniser;
+  return pad ? { recogniser, Pad: pad.WritingPad } : 'failed';
 }
 
 export function HandwritingMode({ session, turn, word, script }: WordModeProps): ReactNode {
-  const [model, retry] = useAsync(loadRecogniser);
+  const [model, retry] = useAsync(loadKit);
   const [written, setWritten] = useTurnState<WrittenCharacter[]>(turn.key, []);
   const clip = useClip(word.audioFile);
   const hanzi = inScript(word, script);
@@ -105,11 +72,11 @@ export function HandwritingMode({ session, turn, word, script }: WordModeProps):
           <NextButton turn={turn} />
         ) : (
           isWriting && (
-            <Pad
+            <model.Pad
               key={`${turn.key}/${written.length}`}
-              turn={turn}
+              skipButton={<SkipButton turn={turn} />}
               character={characters[written.length] ?? ''}
-              recogniser={model}
+              recogniser={model.recogniser}
               onDone={finishCharacter}
             />
           )
