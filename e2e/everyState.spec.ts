@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from './app';
 import { clippedTexts, doubleText, hanziWithoutLanguage } from './inspect';
 import { TOURS } from './states';

@@ -25,9 +25,15 @@ export function clippedTexts() {
   while (walker.nextNode()) {
     const { parentElement: holder, textContent } = walker.currentNode;
     if (!textContent.trim() || !holder.checkVisibility({ opacityProperty: true })) continue;
-    const range = new Range();
-    range.selectNode(walker.currentNode);
-    const { left, right } = range.getBoundingClientRect();
+    // Word by word, since the space at the end of a line may hang outside it.
+    const words = [...textContent.matchAll(/\S+/g)].map(({ index, 0: word }) => {
+      const range = new Range();
+      range.setStart(walker.currentNode, index);
+      range.setEnd(walker.currentNode, index + word.length);
+      return range.getBoundingClientRect();
+    });
+    const left = Math.min(...words.map((word) => word.left));
+    const right = Math.max(...words.map((word) => word.right));
     // A font's own box is taller than its line, so the height is the element's.
     const { top, bottom } = holder.closest('[dir=auto], div').getBoundingClientRect();
     const scrolls = { x: false, y: false };

@@ -79,7 +79,7 @@ test('the handwriting model can be tried again, and its badge waits for it', asy
 });
 
 test('Home needs none of the words, sentences, clips or Chinese fonts', async ({ page, provoked }) => {
-  const lateParts = /\.mp3$|\.bin$|noto_|\/js\/web\/(?!index-)/;
+  const lateParts = /\.mp3$|\.bin$|noto_|\/(deferred|WritingPad)-/;
   await loseFiles(page, provoked, lateParts);
   const script = page.waitForResponse(/\/js\/web\/index-/);
   await page.goto('/');

@@ -15,7 +15,9 @@ test('a double Enter skips no verdict, a retype is not counted, and a reload res
   });
   await expect(page.getByTestId('verdict')).toHaveText('Not quite');
   await page.screenshot({ path: info.outputPath('verdict.png') });
-  await enter(page, 'ni3hao3');
+  await expect(page.getByTestId('field-note')).toContainText('retype');
+  await page.keyboard.type('ni3hao3');
+  await page.keyboard.press('Enter');
   await expect(page.getByTestId('verdict')).toHaveText('Fixed');
   await pause(page);
   await page.keyboard.press('Enter');
@@ -52,6 +54,7 @@ test('with the meaning hidden, another word’s reading is asked again', async (
   await resume(page, 'basic', ['好'], { showTranslation: false });
   await enter(page, 'hao4');
   await expect(page.getByTestId('card')).toContainText('Type the reading for this meaning.');
+  await expect(page.getByRole('textbox')).toHaveValue('');
   expect((await storedSession(page)).answers).toEqual([]);
 });
 

@@ -1,6 +1,8 @@
 import { execSync } from 'node:child_process';
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
+import releaseWithoutInternet from '../plugins/releaseWithoutInternet';
 
 interface XmlElement {
   $: Record<string, string>;
@@ -92,7 +94,7 @@ test('Android asks only for what the modes need', () => {
     [
       // Why the handwriting model could not be fetched.
       'ACCESS_NETWORK_STATE',
-      // A release has no use for it, but blocking it in app.json would also cut a debug build off from Metro.
+      // For a debug build to reach Metro; a release drops it.
       'INTERNET',
       // expo-audio routes the sound to the loudspeaker.
       'MODIFY_AUDIO_SETTINGS',
@@ -101,6 +103,17 @@ test('Android asks only for what the modes need', () => {
       'VIBRATE',
     ].map((name) => `android.permission.${name}`),
   );
+});
+
+test('an Android release has no permission to use the network', async () => {
+  expect(config.plugins).toContain('./plugins/releaseWithoutInternet');
+  const platformProjectRoot = mkdtempSync(path.join(tmpdir(), 'android-'));
+  const { mods } = releaseWithoutInternet({ name: NAME });
+  await mods.android.dangerous({ mods, modRequest: { platformProjectRoot } });
+  expect(read(`${platformProjectRoot}/app/src/release/AndroidManifest.xml`)).toContain(
+    'android:name="android.permission.INTERNET" tools:node="remove"',
+  );
+  rmSync(platformProjectRoot, { recursive: true });
 });
 
 test('iOS asks only for the microphone and speech, and says what becomes of the voice', () => {

@@ -40,8 +40,9 @@ interface InkCanvasProps {
 export function InkCanvas({ strokes, onStroke }: InkCanvasProps): ReactNode {
   const [current, setCurrent] = useState<Stroke>([]);
   const gesture = useMemo(() => strokeGesture(setCurrent, onStroke), [onStroke]);
-  // The rest of a low window is needed for the word and the buttons.
-  const maxWidth = Math.min(sizes.canvas, useWindowDimensions().height / 2);
+  const { height, fontScale } = useWindowDimensions();
+  // The rest of a low window is needed for the word and the buttons, which grow with the text.
+  const maxWidth = Math.min(sizes.canvas, height / (1 + fontScale));
   return (
     <GestureHandlerRootView style={[styles.frame, { maxWidth }]}>
       <GestureDetector gesture={gesture}>

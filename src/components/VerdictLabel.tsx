@@ -13,10 +13,17 @@ export function verdictName({ isCorrect, isRetry, gaveUp }: VerdictFacts): strin
   return gaveUp ? 'The answer' : 'Not quite';
 }
 
-export function VerdictLabel(facts: VerdictFacts): ReactNode {
+interface VerdictLabelProps {
+  verdict: VerdictFacts | undefined;
+  /** Shown until there is a verdict. */
+  task?: string;
+}
+
+export function VerdictLabel({ verdict, task }: VerdictLabelProps): ReactNode {
+  const colour = verdict && outcomeColours[verdict.isCorrect ? 'right' : 'wrong'].text;
   return (
-    <Txt testID="verdict" variant="label" colour={outcomeColours[facts.isCorrect ? 'right' : 'wrong'].text}>
-      {verdictName(facts)}
+    <Txt testID={verdict && 'verdict'} variant="label" colour={colour}>
+      {verdict ? verdictName(verdict) : task}
     </Txt>
   );
 }

@@ -1,5 +1,12 @@
 import { useEffect, useSyncExternalStore } from 'react';
-import { isClipMissing, loadClip, onClipsChange, playClip, playClipSoon, stopAudio } from '@/src/device/audio';
+import {
+  isClipMissing,
+  loadClip,
+  onClipsChange,
+  playClip,
+  playClipSoon,
+  stopAudio,
+} from '@/src/device/audio';
 import { useAppSelector } from './useStore';
 
 export interface ClipControls {

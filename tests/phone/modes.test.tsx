@@ -1,6 +1,6 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { act, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { DeviceEventEmitter, Platform, TextInput } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import { modelStrokes } from '@/scripts/content/handwritingTemplates';
@@ -60,6 +60,7 @@ describe('Basic Practice', () => {
     await enter('Pinyin', WRONG_TONE);
     expect(verdict()).toHaveTextContent('Not quite');
     expect(screen.getByTestId('syllable-tone')).toBeOnTheScreen();
+    expect(TextInput.prototype.setSelection).toHaveBeenCalledWith(0, WRONG_TONE.length);
     expect(lastAnnouncement()).toMatch(new RegExp(`^Not quite\\. ${PLAIN.pinyinMarked},.*tone`, 'i'));
 
     await tap('Next');

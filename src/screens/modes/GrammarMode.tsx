@@ -63,7 +63,7 @@ export function GrammarMode({ session, turn, item, script }: GrammarModeProps): 
       }
     >
       <PromptCard compact={compact}>
-        {verdict ? <VerdictLabel {...verdict} /> : <Txt variant="label">Fill the blank</Txt>}
+        <VerdictLabel verdict={verdict} task="Fill the blank" />
         <Hanzi testID="hanzi" size={compact ? 'row' : 'medium'} style={styles.sentence}>
           {verdict ? solved : question}
         </Hanzi>

@@ -3,6 +3,7 @@ import { Button } from '@/src/components/Button';
 import { Notice } from '@/src/components/Notice';
 import { PinyinText } from '@/src/components/PinyinText';
 import { AudioNote } from '@/src/components/PlayButtons';
+import { Row } from '@/src/components/Surface';
 import { Txt } from '@/src/components/Txt';
 import { verdictName } from '@/src/components/VerdictLabel';
 import { loadRecogniser } from '@/src/device/handwritingModel';
@@ -92,11 +93,14 @@ export function HandwritingMode({ session, turn, word, script }: WordModeProps):
         </PromptCard>
       ) : (
         <PromptCard compact>
+          <Row wrap centred>
+            {' '}
+            <PinyinText centred word={word} />
+            <Txt soft centred>
+              {word.meaning}
+            </Txt>
+          </Row>
           <Txt variant="label" centred>{`Write character ${written.length + 1} of ${characters.length}`}</Txt>
-          <PinyinText centred word={word} />
-          <Txt soft centred>
-            {word.meaning}
-          </Txt>
         </PromptCard>
       )}
       {!verdict && model === undefined && (

@@ -105,7 +105,7 @@ function SpeakingMode({
         </Notice>
       )}
       <PromptCard>
-        {verdict ? <VerdictLabel {...verdict} /> : <Txt variant="label">Say this aloud</Txt>}
+        <VerdictLabel verdict={verdict} task="Say this aloud" />
         <Hanzi testID="hanzi" size={wordId ? 'hero' : 'medium'} style={styles.text}>
           {text}
         </Hanzi>

@@ -4,7 +4,6 @@ import { sizes, space } from '@/constants/theme';
 import { DrawnLater } from '@/src/components/DrawnFirst';
 import { PlayButtons } from '@/src/components/PlayButtons';
 import { Row } from '@/src/components/Surface';
-import { Txt } from '@/src/components/Txt';
 import { VerdictLabel, type VerdictFacts } from '@/src/components/VerdictLabel';
 import type { ClipControls } from '@/src/hooks/useClip';
 
@@ -19,7 +18,7 @@ interface VerdictBarProps {
 export function VerdictBar({ task, verdict, clip }: VerdictBarProps): ReactNode {
   return (
     <Row style={styles.bar}>
-      {verdict ? <VerdictLabel {...verdict} /> : <Txt variant="label">{task}</Txt>}
+      <VerdictLabel verdict={verdict} task={task} />
       {verdict && (
         <DrawnLater>
           <PlayButtons clip={clip} />

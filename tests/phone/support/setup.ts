@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanupAsync } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 import { assetAddress, phone, resetPhone, standInFor } from './standIns';
 
@@ -48,6 +48,9 @@ jest
   .default.setCustomSourceTransformer((resolver: AssetResolver) =>
     resolver.fromSource(assetAddress(resolver.asset)),
   );
+
+// React Native's mock lacks this method of the real field.
+TextInput.prototype.setSelection = jest.fn();
 
 const ANDROID_14 = 34;
 let errors: jest.SpyInstance;

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/src/components/Button';
 import { DiffView } from '@/src/components/DiffView';
+import { DrawnLater } from '@/src/components/DrawnFirst';
 import { AudioNote, PlayButtons } from '@/src/components/PlayButtons';
 import { layout, Row, Rule } from '@/src/components/Surface';
 import { ScriptContext, Txt } from '@/src/components/Txt';
@@ -59,7 +60,7 @@ export function SentenceVerdict({
       <PromptCard compact={compact}>
         <Row wrap>
           <View style={layout.share}>
-            <VerdictLabel {...verdict} />
+            <VerdictLabel verdict={verdict} />
           </View>
           {clip && <PlayButtons withSlow label="Replay" clip={clip} />}
         </Row>
@@ -74,15 +75,17 @@ export function SentenceVerdict({
             ))}
           </View>
         )}
-        <Rule />
-        <Txt soft centred>
-          {sentence.english}
-        </Txt>
-        {clip && <AudioNote clip={clip} voice={sentence.voice} />}
-        {onOverrule && <Button label="Mine is right too" onPress={onOverrule} />}
-        {!clip && (
-          <OtherWordings wordings={sentence.wordings.filter((each) => each !== wording)} script={script} />
-        )}
+        <DrawnLater>
+          <Rule />
+          <Txt soft centred>
+            {sentence.english}
+          </Txt>
+          {clip && <AudioNote clip={clip} voice={sentence.voice} />}
+          {onOverrule && <Button label="Mine is right too" onPress={onOverrule} />}
+          {!clip && (
+            <OtherWordings wordings={sentence.wordings.filter((each) => each !== wording)} script={script} />
+          )}
+        </DrawnLater>{' '}
       </PromptCard>
     </ScriptContext>
   );

@@ -28,7 +28,7 @@ export function CompactAnswer({ word, script, verdict, clip, meaningLines }: Com
       <View style={layout.fill}>
         <Row wrap style={styles.line}>
           <PinyinText word={word} variant="strong" />
-          <VerdictLabel {...verdict} />
+          <VerdictLabel verdict={verdict} />
         </Row>
         <Txt variant="small" soft numberOfLines={meaningLines}>
           {word.meaning}
