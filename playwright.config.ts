@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './scripts/chromium';
 
-const PORT = 4173;
+const PORT = Number(process.env.E2E_PORT ?? 4173);
 
 export default defineConfig({
   testDir: 'e2e',
@@ -18,6 +18,5 @@ export default defineConfig({
   webServer: {
     command: `npx tsx scripts/serve.ts ${PORT}`,
     port: PORT,
-    reuseExistingServer: !process.env.CI,
   },
 });

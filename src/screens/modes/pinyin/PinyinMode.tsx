@@ -35,7 +35,7 @@ export function PinyinMode({ session, turn, word, script }: WordModeProps): Reac
     },
     [word, script, isAmbiguous],
   );
-  useRehearsal(grade, word.pinyinNumbered);
+  useRehearsal((input) => speakGrade(grade(input), word, input), word.pinyinNumbered);
   const typing = useTypedAnswer(turn, grade, () => [word.id]);
   const { attempt, refused, isRetry } = typing;
 
