@@ -102,6 +102,8 @@ async function usedStorage(): Promise<MemoryStorage> {
   return storage;
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 describe('restarting', () => {
   it('keeps progress, the open session and the place in the list', async () => {
     const app = await launch(await usedStorage());
@@ -215,6 +217,8 @@ describe('stored data in trouble', () => {
   it.each([SESSION, PROGRESS])(
     'leaves an unreadable %s alone, and merges once it can be read',
     async (key) => {
+      // With the clock still, the serial number of a refused write is one that the record already holds.
+      jest.spyOn(Date, 'now').mockReturnValue(1);
       const storage = await usedStorage();
       const before = storage.contents[key];
       storage.unreadableKey = key;

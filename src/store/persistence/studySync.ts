@@ -62,7 +62,9 @@ export function createStudySync(store: AppStore, open: OpenRecord): Sync {
       progress.value.through + 1,
       ...journal.slice(-1).map((entry) => entry.serial + 1),
     );
-    unconfirmed = { serial, changes: unsaved.changes.length, closedSessions: unsaved.closedSessions.length };
+    const batch = { serial, changes: unsaved.changes.length, closedSessions: unsaved.closedSessions.length };
+    // A write that is refused cannot have landed, and its serial number may belong to an entry not yet read.
+    if (session.isWritable) unconfirmed = batch;
     await session.write({
       journal: unsaved.changes.length > 0 ? [...journal, { serial, changes: unsaved.changes }] : journal,
       session: position.session,
@@ -70,7 +72,7 @@ export function createStudySync(store: AppStore, open: OpenRecord): Sync {
       closedSessions: isReset ? [] : [...closedSessions, ...unsaved.closedSessions],
     });
     storedPosition = position;
-    store.dispatch(saved(unconfirmed));
+    store.dispatch(saved(batch));
     unconfirmed = undefined;
   }
 
