@@ -5,7 +5,7 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import { useState, type ReactNode } from 'react';
-import { View, type TextProps } from 'react-native';
+import { Platform, View, type TextProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
 import { colours, sizes, textStyles } from '@/constants/theme';
@@ -16,7 +16,7 @@ import { deferredScreen } from '@/src/screens/loadDeferred';
 import type { TabRoutes } from '@/src/screens/routes';
 
 // Off by default on the web, where the Tab key would then walk through the tabs that are not showing.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 const WordListsScreen = deferredScreen('WordListsScreen');

@@ -69,3 +69,18 @@ test('two tabs that save at the same instants keep every change', async ({ page,
     );
   await expect.poll(journalled).toBe(2 * presses);
 });
+
+test('a tab that is suspended while saving does not stop another from opening and saving', async ({
+  page,
+  context,
+}) => {
+  const suspended = await context.newPage();
+  await suspended.goto('/');
+  await suspended.evaluate(
+    () => new Promise((held) => navigator.locks.request('ctp/storage', () => new Promise(() => held()))),
+  );
+  await resume(page, 'basic', WORD_IDS);
+  await enter(page, WORDS[0].pinyinNumbered);
+  await page.reload();
+  await expect(page.getByTestId('verdict')).toHaveText('Correct');
+});
