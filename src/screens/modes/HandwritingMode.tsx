@@ -94,7 +94,6 @@ export function HandwritingMode({ session, turn, word, script }: WordModeProps):
       ) : (
         <PromptCard compact>
           <Row wrap centred>
-            {' '}
             <PinyinText centred word={word} />
             <Txt soft centred>
               {word.meaning}

@@ -13,9 +13,17 @@ type Name = string | RegExp;
 /** The first words of the first course, whichever content was built. */
 export const [FIRST, SECOND] = allWords() as [Word, Word];
 
+/** A phone reports an error for a string outside a Text. The test renderer and the exported web build do not. */
+function bareStrings(node: ReturnType<typeof screen.toJSON> | string): string[] {
+  if (typeof node === 'string') return [node];
+  if (Array.isArray(node)) return node.flatMap(bareStrings);
+  return node?.type === 'Text' ? [] : (node?.children ?? []).flatMap(bareStrings);
+}
+
 /** Lets time pass on the fake clock. By default, longer than a double press or a step of the native side. */
 export async function wait(ms = 500): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(ms));
+  expect(bareStrings(screen.toJSON())).toEqual([]);
 }
 
 export async function openApp(): Promise<void> {

@@ -85,7 +85,7 @@ export function SentenceVerdict({
           {!clip && (
             <OtherWordings wordings={sentence.wordings.filter((each) => each !== wording)} script={script} />
           )}
-        </DrawnLater>{' '}
+        </DrawnLater>
       </PromptCard>
     </ScriptContext>
   );
