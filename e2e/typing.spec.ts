@@ -99,3 +99,24 @@ test('Handwriting recognises a drawn character', async ({ page }, info) => {
   await button(page, 'Check').click();
   await expect(page.getByTestId('verdict')).toHaveText('Correct');
 });
+
+for (const [mode, itemId, setup] of [
+  ['dictation', () => '你好', {}],
+  ['composition', () => courseSentenceIds('hsk1', 'listen')[0], { task: 'listen' }],
+])
+  test(`${mode} by ear puts no hanzi in the page, even briefly, before the answer`, async ({ page }) => {
+    await page.addInitScript(() => {
+      window.hanziSeen = false;
+      new MutationObserver((changes) => {
+        const added = changes.flatMap(({ addedNodes }) => [...addedNodes]);
+        const isInSession = document.querySelector('[data-testid=card]') !== null;
+        window.hanziSeen ||= isInSession && added.some((node) => /\p{Script=Han}/u.test(node.textContent));
+      }).observe(document, { childList: true, subtree: true });
+    });
+    await resume(page, mode, [itemId()], setup);
+    // Outlasts the rehearsal of the verdict.
+    await page.waitForTimeout(1500);
+    expect(await page.evaluate(() => window.hanziSeen)).toBe(false);
+    await button(page, 'I don’t know').click();
+    await expect.poll(() => page.evaluate(() => window.hanziSeen)).toBe(true);
+  });

@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { IconButton } from '@/src/components/Button';
-import { verdictName } from '@/src/components/VerdictLabel';
+import { verdictName, type VerdictFacts } from '@/src/components/VerdictLabel';
 import { speakReview } from '@/src/composition/explain';
 import { reviewerOf, type Review } from '@/src/composition/review';
 import { textOf } from '@/src/composition/sentence';
@@ -11,7 +11,7 @@ import { useClip, usePreload, usePromptAudio } from '@/src/hooks/useClip';
 import { useCompact } from '@/src/hooks/useCompact';
 import { useRehearsal } from '@/src/hooks/useRehearsal';
 import { useAppDispatch } from '@/src/hooks/useStore';
-import { useTypedAnswer } from '@/src/hooks/useTypedAnswer';
+import { useTypedAnswer, type Attempt } from '@/src/hooks/useTypedAnswer';
 import { reviewOptionsOf } from '@/src/session/reviewOptions';
 import { overruled } from '@/src/store/studySlice';
 import { ModeFrame, type SentenceModeProps } from '../ModeFrame';
@@ -35,7 +35,6 @@ export function CompositionMode(props: SentenceModeProps): ReactNode {
     () => reviewerOf(sentence, reviewOptionsOf({ setup, list }, script)),
     [sentence, setup, list, script],
   );
-  useRehearsal(review, textOf(sentence.wordings[0], script));
   const typing = useTypedAnswer(turn, review, ({ grade }) => wordsCounted(grade, list));
   const { attempt, refused, isRetry } = typing;
 
@@ -48,11 +47,11 @@ export function CompositionMode(props: SentenceModeProps): ReactNode {
   });
 
   const isOverruled = turn.answer?.overruled === true;
-  const verdict = attempt && {
-    isCorrect: isOverruled || attempt.grade.verdict === 'correct',
+  const verdictOn = (tried: Attempt<Review>): VerdictFacts => ({
+    isCorrect: isOverruled || tried.grade.verdict === 'correct',
     isRetry: isRetry && !isOverruled,
-    gaveUp: attempt.input === '',
-  };
+    gaveUp: tried.input === '',
+  });
   const canOverrule =
     !byEar &&
     attempt?.grade.verdict === 'wrong' &&
@@ -60,6 +59,18 @@ export function CompositionMode(props: SentenceModeProps): ReactNode {
     attempt.input === turn.answer.input;
   const overrule = (): void =>
     void dispatch(overruled({ index, wordIds: wordIdsIn(attempt?.grade.wording ?? [], list) }));
+  const cardFor = (tried: Attempt<Review>): ReactNode => (
+    <SentenceVerdict
+      {...props}
+      attempt={tried}
+      verdict={verdictOn(tried)}
+      clip={byEar ? clip : undefined}
+      compact={compact}
+      onOverrule={canOverrule ? overrule : undefined}
+    />
+  );
+  useRehearsal((input) => cardFor({ input, grade: review(input) }), textOf(sentence.wordings[0], script));
+
   return (
     <ModeFrame
       session={session}
@@ -76,7 +87,7 @@ export function CompositionMode(props: SentenceModeProps): ReactNode {
       }
       announcement={
         refused?.refusal ??
-        (attempt && verdict && `${verdictName(verdict)}. ${isOverruled ? '' : speakReview(attempt.grade)}`)
+        (attempt && `${verdictName(verdictOn(attempt))}. ${isOverruled ? '' : speakReview(attempt.grade)}`)
       }
       footer={
         <SentenceEntry
@@ -89,15 +100,8 @@ export function CompositionMode(props: SentenceModeProps): ReactNode {
       }
     >
       {isHintOpen && <KeyboardHint onClose={() => setHintOpen(false)} />}
-      {attempt && verdict ? (
-        <SentenceVerdict
-          {...props}
-          attempt={attempt}
-          verdict={verdict}
-          clip={byEar ? clip : undefined}
-          compact={compact}
-          onOverrule={canOverrule ? overrule : undefined}
-        />
+      {attempt ? (
+        cardFor(attempt)
       ) : (
         <SentencePrompt {...props} clip={byEar ? clip : undefined} compact={compact} />
       )}

@@ -1,12 +1,12 @@
 import { useCallback, type ReactNode } from 'react';
 import useLatestCallback from 'use-latest-callback';
-import { verdictName } from '@/src/components/VerdictLabel';
+import { verdictName, type VerdictFacts } from '@/src/components/VerdictLabel';
 import { wordById } from '@/src/data/words';
 import { useClip, usePreload, usePromptAudio } from '@/src/hooks/useClip';
 import { useCompact } from '@/src/hooks/useCompact';
 import { useRehearsal } from '@/src/hooks/useRehearsal';
 import { useTurnState } from '@/src/hooks/useTurnState';
-import { useTypedAnswer } from '@/src/hooks/useTypedAnswer';
+import { useTypedAnswer, type Attempt } from '@/src/hooks/useTypedAnswer';
 import { speakGrade } from '@/src/pinyin/explain';
 import { gradePinyin, readsLookalike, type PinyinGrade } from '@/src/pinyin/gradePinyin';
 import { markReading } from '@/src/pinyin/syllable';
@@ -35,7 +35,6 @@ export function PinyinMode({ session, turn, word, script }: WordModeProps): Reac
     },
     [word, script, isAmbiguous],
   );
-  useRehearsal((input) => speakGrade(grade(input), word, input), word.pinyinNumbered);
   const typing = useTypedAnswer(turn, grade, () => [word.id]);
   const { attempt, refused, isRetry } = typing;
 
@@ -56,13 +55,29 @@ export function PinyinMode({ session, turn, word, script }: WordModeProps): Reac
     if (typing.giveUp()) clip.autoplay();
   }
 
-  const verdict = attempt && {
-    isCorrect: attempt.grade.verdict === 'correct',
+  const verdictOn = (tried: Attempt<PinyinGrade>): VerdictFacts => ({
+    isCorrect: tried.grade.verdict === 'correct',
     isRetry,
-    gaveUp: attempt.input === '',
-  };
+    gaveUp: tried.input === '',
+  });
+  const cardFor = (tried: Attempt<PinyinGrade> | undefined): ReactNode => (
+    <PinyinCard
+      session={session}
+      turn={turn}
+      word={word}
+      script={script}
+      attempt={tried}
+      verdict={tried && verdictOn(tried)}
+      askedAgain={askedAgain}
+      clip={clip}
+      compact={compact}
+      onGiveUp={giveUp}
+    />
+  );
+  useRehearsal((input) => cardFor({ input, grade: grade(input) }), word.pinyinNumbered);
+
   const spokenVerdict =
-    attempt && verdict && `${verdictName(verdict)}. ${speakGrade(attempt.grade, word, attempt.input)}`;
+    attempt && `${verdictName(verdictOn(attempt))}. ${speakGrade(attempt.grade, word, attempt.input)}`;
   return (
     <ModeFrame
       session={session}
@@ -81,18 +96,7 @@ export function PinyinMode({ session, turn, word, script }: WordModeProps): Reac
         />
       }
     >
-      <PinyinCard
-        session={session}
-        turn={turn}
-        word={word}
-        script={script}
-        attempt={attempt}
-        verdict={verdict}
-        askedAgain={askedAgain}
-        clip={clip}
-        compact={compact}
-        onGiveUp={giveUp}
-      />
+      {cardFor(attempt)}
     </ModeFrame>
   );
 }
